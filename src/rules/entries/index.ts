@@ -1,0 +1,3 @@
+export * from './categories';
+export * from './pairPlayers';
+export * from './strength';

@@ -1,0 +1,2 @@
+export * from './describePlayer';
+export * from './playerFields';

@@ -1,0 +1,3 @@
+export * from './formatTable';
+export * from './rankTable';
+export * from './tallyTable';
