@@ -1,0 +1,54 @@
+import { formatCount } from '../common';
+import { CORRECTION_WINDOW_HOURS, getEntryName, updateEntry } from '../events';
+import { createRefusal, type Command, type ScheduledEvent } from '../model';
+import { listEntryIds, requeueMatches } from '../schedule';
+import { listFixtures, rescheduleEvent } from './eventFixtures';
+
+/** Makes a draft live and fills the courts. */
+export const startPlay: Command<ScheduledEvent, undefined> = (event, _input, { now }) => {
+  if (event.status !== 'draft') return createRefusal('already_live', 'Play has already started.');
+  return rescheduleEvent(
+    event,
+    { ...event, status: 'live' },
+    { type: 'start_play', description: 'Started play' },
+    now,
+  );
+};
+
+/** Finishes the event, which starts the correction window. */
+export const closeEvent: Command<ScheduledEvent, undefined> = (event, _input, { now }) => {
+  if (event.status !== 'live') return createRefusal('not_live', 'Only a live event can be closed.');
+  const unplayedCount = listFixtures(event).length;
+  const warning = {
+    title: 'Close the event early?',
+    message: `${formatCount(unplayedCount, 'match', 'matches')} will be left unplayed.`,
+    confirmLabel: 'Close event',
+  };
+  return {
+    ok: true,
+    event: {
+      ...requeueMatches(event, (match) => match.status === 'playing', now),
+      status: 'finished',
+      finishedAt: now,
+    },
+    action: { type: 'close_event', description: 'Closed the event' },
+    warning: unplayedCount > 0 ? warning : undefined,
+    notice: `Event closed. Results can be corrected for ${CORRECTION_WINDOW_HOURS} hours.`,
+  };
+};
+
+/** An entry that is not checked in is taken off court, and auto-start passes over its matches. */
+export const setCheckedIn: Command<ScheduledEvent, { entryId: string; checkedIn: boolean }> = (
+  event,
+  { entryId, checkedIn },
+  { now },
+) => {
+  const edited = requeueMatches(
+    updateEntry(event, entryId, { checkedIn }),
+    (match) => !checkedIn && match.status === 'playing' && listEntryIds(match).includes(entryId),
+    now,
+  );
+  const name = getEntryName(event, entryId);
+  const description = checkedIn ? `Checked in ${name}` : `Marked ${name} as not here`;
+  return rescheduleEvent(event, edited, { type: 'set_checked_in', description }, now);
+};

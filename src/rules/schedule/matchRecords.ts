@@ -1,0 +1,34 @@
+import { indexById } from '../common';
+import { hasScore, type DayEvent, type Match, type Timestamp } from '../model';
+import type { Fixture } from './fixture';
+
+/** The record of a match that has no result, court or time. */
+export function createPendingRecord(
+  { id, round, entryAIds, entryBIds }: Pick<Fixture, 'id' | 'round' | 'entryAIds' | 'entryBIds'>,
+  now: Timestamp,
+): Match {
+  return { id, round, entryAIds, entryBIds, status: 'pending', sets: [], updatedAt: now };
+}
+
+export function putRecords<State extends Pick<DayEvent, 'matches'>>(
+  event: State,
+  records: Match[],
+): State {
+  if (records.length === 0) return event;
+  return { ...event, matches: { ...event.matches, ...indexById(records) } };
+}
+
+/** Clears the court and time of each unscored match that satisfies `predicate`. */
+export function requeueMatches<State extends DayEvent>(
+  event: State,
+  predicate: (match: Match) => boolean,
+  now: Timestamp,
+): State {
+  const matches = Object.values(event.matches).filter(
+    (match) => predicate(match) && !hasScore(match),
+  );
+  return putRecords(
+    event,
+    matches.map((match) => createPendingRecord(match, now)),
+  );
+}

@@ -1,0 +1,97 @@
+import { difference, omit } from 'es-toolkit';
+
+import { findDrawMatch } from '../draws';
+import {
+  createRefusal,
+  hasEnteredScore,
+  type Command,
+  type Match,
+  type Score,
+  type Tournament,
+} from '../model';
+import { formatPairing, putRecords } from '../schedule';
+import { createClearWarning, describeResult, validateScore } from '../scoring';
+import { completeChange } from './completeChange';
+import { createDrawRecord } from './reconcileRecords';
+import { getDrawMatchDetails } from './tournamentFixtures';
+import { listLoserIds, markReinstated, markWithdrawn } from './withdrawals';
+
+export interface ResultInput {
+  matchId: string;
+  score: Score;
+  /** After a walkover or retirement, takes the side that did not win out of the whole event. */
+  withdrawLoser?: boolean;
+}
+
+/** Records or corrects a result. */
+export const recordResult: Command<Tournament, ResultInput> = (
+  tournament,
+  { matchId, score, withdrawLoser },
+  { now },
+) => {
+  if (tournament.status === 'draft')
+    return createRefusal('not_started', 'Start play before entering a score.');
+  const match = findDrawMatch(tournament, matchId);
+  if (match?.a.kind !== 'entry' || match.b.kind !== 'entry') {
+    return createRefusal('not_ready', 'A score needs both sides of the match to be known.');
+  }
+  const { format, allowDraw, sideNames } = getDrawMatchDetails(tournament, match);
+  const refusal = validateScore(format, score, allowDraw);
+  if (refusal) return refusal;
+
+  const record: Match = {
+    ...createDrawRecord(match, now),
+    status: score.status,
+    winner: score.winner,
+    sets: score.sets,
+    courtId: match.record?.courtId,
+    startedAt: match.record?.startedAt,
+    finishedAt: match.record?.finishedAt ?? now,
+  };
+  const withdrawnIds = withdrawLoser ? listForfeitingIds(record) : [];
+  const reinstatedIds = difference(listForfeitingIds(match.record), withdrawnIds);
+  const withEntries = withdrawnIds.reduce(
+    markWithdrawn,
+    reinstatedIds.reduce(markReinstated, tournament),
+  );
+
+  const description = describeResult(format, score, sideNames);
+  const action = { type: 'record_result', description: `Recorded that ${description}` };
+  const change = completeChange(
+    tournament,
+    putRecords(withEntries, [record]),
+    action,
+    now,
+    matchId,
+  );
+  return { ...change, notice: change.notice ?? `Saved: ${description}` };
+};
+
+/** Deletes a result, which returns the match to the queue. */
+export const clearResult: Command<Tournament, { matchId: string }> = (
+  tournament,
+  { matchId },
+  { now },
+) => {
+  const match = findDrawMatch(tournament, matchId);
+  if (match?.record?.automatic) {
+    return createRefusal(
+      'automatic_result',
+      'This walkover follows from a withdrawal. Reinstate that entry to clear it.',
+    );
+  }
+  if (!match || !hasEnteredScore(match.record))
+    return createRefusal('no_result', 'This match has no result to clear.');
+
+  const cleared = { ...tournament, matches: omit(tournament.matches, [matchId]) };
+  const edited = listForfeitingIds(match.record).reduce(markReinstated, cleared);
+  const pairing = formatPairing(getDrawMatchDetails(tournament, match));
+  const action = { type: 'clear_result', description: `Cleared the result of ${pairing}` };
+  const change = completeChange(tournament, edited, action, now, matchId);
+  return { ...change, warning: change.warning ?? createClearWarning(pairing) };
+};
+
+/** The entries that retired from, or did not turn up for, a match that the organiser scored. */
+function listForfeitingIds(record: Match | undefined): string[] {
+  return hasEnteredScore(record) && record.status !== 'done' ? listLoserIds(record) : [];
+}
