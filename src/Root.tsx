@@ -1,0 +1,14 @@
+import { ExpoRoot } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ServicesContext, type Services } from './contexts/ServicesContext';
+
+const routes = require.context('../app');
+
+export function Root({ services }: { services: Services }): ReactElement {
+  return (
+    <ServicesContext value={services}>
+      <ExpoRoot context={routes} />
+    </ServicesContext>
+  );
+}

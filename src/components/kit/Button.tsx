@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button as PaperButton } from 'react-native-paper';
+
+import {
+  FONTS,
+  MAX_BAR_FONT_SCALE,
+  MIN_TOUCH_SIZE,
+  RADII,
+  TEXT_STYLES,
+} from '../../constants/theme';
+import { useExclusivePress, type PressHandler } from '../../hooks/useExclusivePress';
+import { usePalette } from '../../hooks/useTheme';
+import type { IconName } from './Icon';
+
+const PAPER_MODES = { primary: 'contained', secondary: 'outlined', text: 'text' } as const;
+
+export interface ButtonProps {
+  label: string;
+  /** Return the promise of an asynchronous action, so that a double tap runs it once. */
+  onPress: PressHandler;
+  variant?: keyof typeof PAPER_MODES;
+  icon?: IconName;
+  destructive?: boolean;
+  disabled?: boolean;
+  loading?: boolean;
+  /** Takes the remaining width of a row. */
+  fill?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  destructive,
+  fill,
+  ...props
+}: ButtonProps): ReactElement {
+  const palette = usePalette();
+  const handlePress = useExclusivePress(onPress);
+  const accentColor = destructive ? palette.danger : palette.primary;
+  return (
+    <PaperButton
+      {...props}
+      mode={PAPER_MODES[variant]}
+      compact={variant === 'text'}
+      onPress={handlePress}
+      buttonColor={variant === 'primary' ? accentColor : undefined}
+      textColor={variant === 'primary' ? palette.onPrimary : accentColor}
+      maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+      style={[styles.button, fill && styles.fill]}
+      contentStyle={styles.content}
+      labelStyle={styles.label}
+    >
+      {label}
+    </PaperButton>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { borderRadius: RADII.lg },
+  fill: { flexGrow: 1 },
+  content: { minHeight: MIN_TOUCH_SIZE },
+  label: { ...TEXT_STYLES.body, fontFamily: FONTS.semibold },
+});

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { usePalette } from '../../hooks/useTheme';
+
+export function Loading(): ReactElement {
+  const palette = usePalette();
+  return (
+    <ActivityIndicator
+      aria-label="Loading"
+      size="large"
+      color={palette.primary}
+      style={styles.indicator}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ indicator: { margin: SPACING.xxl } });

@@ -1,0 +1,87 @@
+import { useCallback, useMemo, useRef, useState } from 'react';
+import type { Dispatch, ReactElement, ReactNode, SetStateAction } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { ConfirmContext, type RequestConfirmation } from '../../contexts/ConfirmContext';
+import {
+  CurrentSheetContext,
+  OpenSheetContext,
+  type CurrentSheet,
+  type OpenSheet,
+} from '../../contexts/SheetContext';
+import { ConfirmSheet } from './ConfirmSheet';
+
+interface StackedSheet {
+  key: number;
+  element: ReactElement;
+  isOpen: boolean;
+}
+
+/** Renders the stack of sheets above the screens. Screen readers reach only the top layer. */
+export function SheetHost({ children }: { children: ReactNode }): ReactElement {
+  const [sheets, setSheets] = useState<StackedSheet[]>([]);
+  const lastKey = useRef(0);
+  const topSheet = sheets.filter((sheet) => sheet.isOpen).at(-1);
+
+  const openSheet = useCallback<OpenSheet>((element) => {
+    Keyboard.dismiss();
+    lastKey.current += 1;
+    const sheet = { key: lastKey.current, element, isOpen: true };
+    setSheets((stack) => [...stack, sheet]);
+  }, []);
+
+  const requestConfirmation = useCallback<RequestConfirmation>(
+    (warning) =>
+      new Promise((resolve) => openSheet(<ConfirmSheet warning={warning} onAnswer={resolve} />)),
+    [openSheet],
+  );
+
+  return (
+    <OpenSheetContext value={openSheet}>
+      <ConfirmContext value={requestConfirmation}>
+        <View collapsable={false} aria-hidden={topSheet !== undefined} style={styles.screens}>
+          {children}
+        </View>
+        {sheets.map((sheet) => (
+          <SheetLayer
+            key={sheet.key}
+            sheet={sheet}
+            isTop={sheet === topSheet}
+            setSheets={setSheets}
+          />
+        ))}
+      </ConfirmContext>
+    </OpenSheetContext>
+  );
+}
+
+interface SheetLayerProps {
+  sheet: StackedSheet;
+  isTop: boolean;
+  setSheets: Dispatch<SetStateAction<StackedSheet[]>>;
+}
+
+function SheetLayer({
+  sheet: { key, element, isOpen },
+  isTop,
+  setSheets,
+}: SheetLayerProps): ReactElement {
+  const currentSheet = useMemo(
+    (): CurrentSheet => ({
+      isOpen,
+      close: () =>
+        setSheets((stack) =>
+          stack.map((sheet) => (sheet.key === key ? { ...sheet, isOpen: false } : sheet)),
+        ),
+      unmount: () => setSheets((stack) => stack.filter((sheet) => sheet.key !== key)),
+    }),
+    [isOpen, key, setSheets],
+  );
+  return (
+    <View collapsable={false} aria-hidden={!isTop} style={StyleSheet.absoluteFill}>
+      <CurrentSheetContext value={currentSheet}>{element}</CurrentSheetContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screens: { flex: 1 } });
