@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+
+import { SPACING } from '../../constants/theme';
+import { createStylesHook } from '../../hooks/useTheme';
+import {
+  formatPairing,
+  formatTime,
+  getMatchDetails,
+  getSideName,
+  listAbsentEntryIds,
+  type Booking,
+  type ScheduledEvent,
+} from '../../rules';
+import { Column, Icon, Text, Touchable } from '../kit';
+import type { OpenMatch } from './useOpenMatch';
+
+interface QueueRowProps {
+  event: ScheduledEvent;
+  booking: Booking;
+  onPress: OpenMatch;
+}
+
+export function QueueRow({ event, booking, onPress }: QueueRowProps): ReactElement {
+  const styles = useStyles();
+  const details = getMatchDetails(event, booking.fixture.id);
+  return (
+    <Touchable testID="queued-match" onPress={() => onPress(booking.fixture.id)} style={styles.row}>
+      <Text variant="small" weight="semibold" color="primary" tabular>
+        {formatTime(booking.start)}
+      </Text>
+      <Column gap="none" fill>
+        <Text variant="small" weight="medium">
+          {formatPairing(details)}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {details.title} · {describeWait(event, booking)}
+        </Text>
+      </Column>
+      <Icon name="chevron-forward" color="outline" />
+    </Touchable>
+  );
+}
+
+function describeWait(event: ScheduledEvent, { fixture }: Booking): string {
+  const absentIds = listAbsentEntryIds(event, fixture);
+  const scheduledAt = event.matches[fixture.id]?.scheduledAt;
+  if (absentIds.length > 0) return `Waiting for ${getSideName(event, absentIds)}`;
+  if (scheduledAt !== undefined) return `Moved, not before ${formatTime(scheduledAt)}`;
+  return fixture.prerequisiteIds.length === 0 ? 'Ready' : 'After earlier matches';
+}
+
+const useStyles = createStylesHook((palette) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: palette.border,
+    backgroundColor: palette.inset,
+  },
+}));

@@ -1,0 +1,80 @@
+import { upperFirst } from 'es-toolkit';
+
+import { useOpenSheet } from '../../contexts/SheetContext';
+import { useToasts } from '../../contexts/ToastContext';
+import { useCommand } from '../../hooks/useCommand';
+import {
+  describePosition,
+  getGroupStage,
+  listFillableByes,
+  listPositions,
+  redrawTournament,
+  swapPositions,
+  validateUnstarted,
+  type Tournament,
+} from '../../rules';
+import { NameListSheet } from '../players/NameListSheet';
+import { AddEntrySheet } from './AddEntrySheet';
+
+interface DrawEditing {
+  redraw: () => Promise<boolean>;
+  /** Asks for two positions, or only for the second if `firstPosition` is given. */
+  openSwap: (firstPosition?: number) => void;
+  openAddEntry: () => void;
+}
+
+export function useDrawEditing(tournament: Tournament): DrawEditing {
+  const openSheet = useOpenSheet();
+  const { showError } = useToasts();
+  const runCommand = useCommand(tournament);
+
+  function openSwap(first?: number): void {
+    const items = listUnstartedPositions(tournament);
+    if (items.length < 2)
+      return showError('A swap needs two lines that have not started, and there are not two left.');
+    if (first === undefined) {
+      return openSheet(
+        <NameListSheet
+          title="Swap two lines"
+          message="Choose the first. Only lines that have not started are listed."
+          items={items}
+          onSelect={({ id }) => openSwap(id)}
+        />,
+      );
+    }
+    openSheet(
+      <NameListSheet
+        title="Swap with"
+        message={`Choose who changes places with ${describePosition(tournament, first)}.`}
+        items={items.filter(({ id }) => id !== first)}
+        onSelect={({ id }) => runCommand(swapPositions, { first, second: id })}
+      />,
+    );
+  }
+
+  function openAddEntry(): void {
+    if (tournament.status === 'draft' || listFillableByes(tournament).length > 0) {
+      openSheet(<AddEntrySheet tournament={tournament} />);
+    } else {
+      showError(
+        'There is no bye left to fill. Tap someone who has not played to substitute them instead.',
+      );
+    }
+  }
+
+  return { redraw: () => runCommand(redrawTournament, undefined), openSwap, openAddEntry };
+}
+
+function listUnstartedPositions(
+  tournament: Tournament,
+): { id: number; name: string; description: string }[] {
+  return listPositions(tournament.draw).flatMap((entryId, position) => {
+    if (validateUnstarted(tournament, position)) return [];
+    const groupIndex = tournament.draw.groups.findIndex(
+      (group) => entryId !== null && group.includes(entryId),
+    );
+    const description = groupIndex < 0 ? `Line ${position + 1}` : getGroupStage(groupIndex).name;
+    const name = describePosition(tournament, position);
+    return { id: position, name: entryId ? name : upperFirst(name), description };
+  });
+}

@@ -1,0 +1,88 @@
+import { union, xor } from 'es-toolkit';
+import { useState, type ReactElement } from 'react';
+
+import { formatCount, type Player } from '../../rules';
+import { Button, Row, TabStrip, Text } from '../kit';
+import { PlayerChecklist } from '../players/PlayerChecklist';
+import {
+  formatEntryCount,
+  getDraftEntries,
+  getPairingError,
+  listPickedPlayers,
+  listSelectablePlayers,
+} from './draftEntries';
+import type { EventDraft } from './eventDraft';
+import { PairsList } from './PairsList';
+import type { StepError, StepProps, WizardStep } from './wizardFlow';
+
+/** The step that picks players and pairs. `getCountError` checks the number of entries. */
+export function createPlayersStep(
+  getCountError: (draft: EventDraft, entryCount: number, roster: Player[]) => StepError | undefined,
+): WizardStep {
+  return {
+    title: 'Players',
+    Body: PlayersStep,
+    getError: (draft, roster) =>
+      getPairingError(draft, roster) ??
+      getCountError(draft, getDraftEntries(draft, roster).entries.length, roster),
+    getSummary: (draft, roster) =>
+      `${formatEntryCount(draft, getDraftEntries(draft, roster).entries.length)} entered`,
+  };
+}
+
+function PlayersStep(props: StepProps): ReactElement {
+  const [view, setView] = useState('players');
+  if (props.draft.discipline === 'singles') return <PlayerSelection {...props} />;
+
+  const tabs = [
+    { value: 'players', label: 'Choose players' },
+    {
+      value: 'pairs',
+      label: `Pairs (${getDraftEntries(props.draft, props.roster).entries.length})`,
+    },
+  ];
+  return (
+    <>
+      <TabStrip label="Players and pairs" tabs={tabs} value={view} onChange={setView} />
+      {view === 'pairs' ? <PairsList {...props} /> : <PlayerSelection {...props} />}
+    </>
+  );
+}
+
+function PlayerSelection({ draft, roster, updateDraft }: StepProps): ReactElement {
+  const { category } = draft;
+  const players = listSelectablePlayers({ category }, roster);
+  const pickedCount = listPickedPlayers(draft, roster).length;
+  const selectPlayers = (picked: Player[]): void =>
+    updateDraft(({ playerIds }) => ({
+      playerIds: union(
+        playerIds,
+        picked.map(({ id }) => id),
+      ),
+    }));
+
+  return (
+    <PlayerChecklist
+      addsSeveral
+      players={players}
+      category={category}
+      selectedIds={draft.playerIds}
+      onToggle={(player) =>
+        updateDraft(({ playerIds }) => ({ playerIds: xor(playerIds, [player.id]) }))
+      }
+      header={
+        <Row>
+          <Text weight="semibold" fill>
+            {pickedCount} of {formatCount(players.length, 'player')}
+          </Text>
+          {pickedCount > 0 && (
+            <Button label="Clear" variant="text" onPress={() => updateDraft({ playerIds: [] })} />
+          )}
+          {pickedCount < players.length && (
+            <Button label="Select all" variant="text" onPress={() => selectPlayers(players)} />
+          )}
+        </Row>
+      }
+    />
+  );
+}

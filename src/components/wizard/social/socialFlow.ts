@@ -1,0 +1,3 @@
+import type { WizardFlow } from '../wizardFlow';
+
+export const SOCIAL_FLOW: WizardFlow | undefined = undefined;
