@@ -1,0 +1,5 @@
+import type { Social, Player, Timestamp } from '../../src/rules';
+
+export function createSampleSocials(_players: Player[], _now: Timestamp): Social[] {
+  return [];
+}

@@ -1,0 +1,21 @@
+// Stand-ins that record their calls for a test to inspect.
+
+export function createShareRecorder() {
+  const messages = [];
+  return { messages, shareText: async (message) => void messages.push(message) };
+}
+
+export function createPrintRecorder() {
+  const documents = [];
+  const recordDocument = async (html) => void documents.push(html);
+  return { documents, printHtml: recordDocument, sharePdf: recordDocument };
+}
+
+export function createNotifierRecorder() {
+  const calls = [];
+  return {
+    calls,
+    schedule: async (id, at, text) => void calls.push({ method: 'schedule', id, at, text }),
+    cancel: async (id) => void calls.push({ method: 'cancel', id }),
+  };
+}
