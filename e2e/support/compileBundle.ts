@@ -1,0 +1,15 @@
+import { chromium } from '@playwright/test';
+
+import { CHROMIUM_LAUNCH_OPTIONS } from './chromium';
+
+const COLD_BUNDLE_TIMEOUT_MS = 600_000;
+
+/** Opens the app once, so that no test pays for Metro's first compilation. */
+export default async function compileBundle(config) {
+  const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS);
+  const page = await browser.newPage();
+  page.setDefaultTimeout(COLD_BUNDLE_TIMEOUT_MS);
+  await page.goto(config.projects[0].use.baseURL);
+  await page.getByText('No events yet').waitFor();
+  await browser.close();
+}
