@@ -1,6 +1,8 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
+const benchPackage = require('./bench/package.json');
+
 const APP_SOURCE = ['index.tsx', 'app/**/*.{ts,tsx}', 'src/**/*.{ts,tsx}'];
 
 /** Layers from the outermost to the innermost. A layer may import only from the layers after it. */
@@ -25,6 +27,13 @@ module.exports = defineConfig([
   {
     files: ['**/*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
+  },
+  {
+    // Only `npm run bench` installs the peers.
+    files: ['bench/**'],
+    rules: {
+      'import/no-unresolved': ['error', { ignore: Object.keys(benchPackage.dependencies) }],
+    },
   },
   {
     files: [...APP_SOURCE, 'dev/**/*.{ts,tsx}'],
