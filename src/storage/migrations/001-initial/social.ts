@@ -6,4 +6,22 @@ CREATE TABLE social_configs (
   rank_by TEXT NOT NULL,
   match_format TEXT NOT NULL
 ) STRICT;
+
+CREATE TABLE social_rounds (
+  event_id TEXT NOT NULL REFERENCES events ON DELETE CASCADE,
+  id TEXT NOT NULL,
+  number INTEGER NOT NULL,
+  match_ids TEXT NOT NULL,
+  resting_ids TEXT NOT NULL,
+  PRIMARY KEY (event_id, id)
+) STRICT;
+
+CREATE TABLE planned_rounds (
+  event_id TEXT NOT NULL REFERENCES events ON DELETE CASCADE,
+  id TEXT NOT NULL,
+  number INTEGER NOT NULL,
+  matchups TEXT NOT NULL,
+  resting_ids TEXT NOT NULL,
+  PRIMARY KEY (event_id, id)
+) STRICT;
 `;
