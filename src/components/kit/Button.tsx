@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 
@@ -24,6 +24,8 @@ export interface ButtonProps {
   destructive?: boolean;
   disabled?: boolean;
   loading?: boolean;
+  /** Shows a spinner while `onPress` runs. It is painted first, in case `onPress` blocks. */
+  showsProgress?: boolean;
   /** Takes the remaining width of a row. */
   fill?: boolean;
   accessibilityLabel?: string;
@@ -35,10 +37,21 @@ export function Button({
   variant = 'primary',
   destructive,
   fill,
+  loading,
+  showsProgress,
   ...props
 }: ButtonProps): ReactElement {
   const palette = usePalette();
-  const handlePress = useExclusivePress(onPress);
+  const [isRunning, setIsRunning] = useState(false);
+
+  function runWithProgress(): Promise<unknown> {
+    setIsRunning(true);
+    return waitForPaint()
+      .then(onPress)
+      .finally(() => setIsRunning(false));
+  }
+
+  const handlePress = useExclusivePress(showsProgress ? runWithProgress : onPress);
   const accentColor = destructive ? palette.danger : palette.primary;
   return (
     <PaperButton
@@ -46,6 +59,7 @@ export function Button({
       mode={PAPER_MODES[variant]}
       compact={variant === 'text'}
       onPress={handlePress}
+      loading={loading || isRunning}
       buttonColor={variant === 'primary' ? accentColor : undefined}
       textColor={variant === 'primary' ? palette.onPrimary : accentColor}
       maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
@@ -56,6 +70,10 @@ export function Button({
       {label}
     </PaperButton>
   );
+}
+
+function waitForPaint(): Promise<void> {
+  return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 }
 
 const styles = StyleSheet.create({

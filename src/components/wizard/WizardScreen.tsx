@@ -127,6 +127,7 @@ function Wizard({ draft, roster, updateDraft }: StepProps): ReactElement {
           {stepIndex === steps.length - 1 ? (
             <Button
               label="Create"
+              showsProgress
               icon="checkmark"
               onPress={error ? () => setIsErrorShown(true) : createEvent}
             />
