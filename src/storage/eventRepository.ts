@@ -1,15 +1,11 @@
-import { indexById, type ClubEvent, type EventSummary } from '../rules';
+import type { ClubEvent, EventSummary } from '../rules';
 import type { SqlConnection } from './database';
+import { loadEntryIndex } from './entryIndex';
+import { loadLeague } from './leagueRepository';
 import { createPatch, type RecordSet, type TablePatch } from './patch';
 import { selectRecords } from './table';
-import {
-  entriesTable,
-  eventsTable,
-  matchesTable,
-  playersTable,
-  selectEventRecords,
-} from './tables/core';
-import { listLeagueRecords, loadLeague } from './tables/league';
+import { entriesTable, eventsTable, matchesTable, selectEventRecords } from './tables/core';
+import { listLeagueRecords } from './tables/league';
 import { listSocialRecords, loadSocial } from './tables/social';
 import { listTournamentRecords, loadTournament } from './tables/tournament';
 
@@ -29,23 +25,13 @@ export async function loadEvent(
 ): Promise<ClubEvent | undefined> {
   const [record] = await selectRecords(connection, eventsTable, 'WHERE id = ?', [eventId]);
   if (!record) return undefined;
+  if (record.kind === 'league') return loadLeague(connection, record);
 
   const entries = await selectEventRecords(connection, entriesTable, eventId);
-  const players = await selectRecords(
-    connection,
-    playersTable,
-    'WHERE id IN (SELECT value FROM json_each(?))',
-    [JSON.stringify(entries.flatMap((entry) => entry.playerIds))],
-  );
-  const core = { ...record, entries: indexById(entries), players: indexById(players) };
-  switch (record.kind) {
-    case 'tournament':
-      return loadTournament(connection, core);
-    case 'social':
-      return loadSocial(connection, core);
-    case 'league':
-      return loadLeague(connection, core);
-  }
+  const core = { ...record, ...(await loadEntryIndex(connection, entries)) };
+  return record.kind === 'tournament'
+    ? loadTournament(connection, core)
+    : loadSocial(connection, core);
 }
 
 /** Lists everything that `event` stores, with the `events` table first. */

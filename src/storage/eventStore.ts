@@ -6,6 +6,7 @@ import type { Change, ClubEvent, Command, CommandContext, Refusal, Warning } fro
 import { loadLastAction, reverseLastAction, type LoggedAction } from './actionLog';
 import type { Database, DatabaseTask, SqlConnection } from './database';
 import { deleteEventRows, loadEvent } from './eventRepository';
+import { loadLeague } from './leagueRepository';
 import { saveChange } from './saveChange';
 import { createTaskQueue } from './taskQueue';
 
@@ -139,7 +140,14 @@ export class EventStore {
     const loggedAction = await saveChange(this.database, previous?.event, change, now);
     const isNewAction = loggedAction && change.action.type !== AUTOMATIC_ACTION.type;
     const lastAction = isNewAction ? loggedAction : previous?.lastAction;
-    this.publishEvent(change.event.id, { event: change.event, lastAction });
+    const { event } = change;
+    this.publishEvent(event.id, { event, lastAction });
+
+    // Reloading releases a league's locked periods, so that later commands do not diff them.
+    if (event.kind === 'league' && event.periods.some((period) => period.status === 'locked')) {
+      const league = await this.database.read((connection) => loadLeague(connection, event));
+      this.publishEvent(event.id, { event: league, lastAction });
+    }
   }
 
   private publishEvent(eventId: string, loaded: LoadedEvent | undefined): void {

@@ -1,9 +1,8 @@
 import { getAt } from '../common';
-import type { MatchFormat, Result } from '../model';
+import type { MatchFormat, PointsScheme, Result } from '../model';
 import {
   DEFAULT_POINTS,
   tallyTable,
-  type PointsScheme,
   type TableRow,
   type TalliedTable,
   type Tiebreaker,

@@ -1,14 +1,5 @@
-import type { MatchFormat, Result, Side } from '../model';
+import type { MatchFormat, PointsScheme, Result, Side } from '../model';
 import { tallyScore, type ScoreTally } from '../scoring';
-
-export interface PointsScheme {
-  win: number;
-  draw: number;
-  loss: number;
-  walkoverLoss: number;
-  perSet: number;
-  perGame: number;
-}
 
 export const DEFAULT_POINTS: PointsScheme = {
   win: 3,
