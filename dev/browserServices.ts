@@ -1,6 +1,7 @@
 import type { Services } from '../src/contexts/ServicesContext';
 import type { Club } from '../src/storage/club';
 import { getClub } from './browserClub';
+import { browserFiles } from './browserFiles';
 import { BrowserPager } from './BrowserPager';
 import { getNow } from './clock';
 import { loadSampleClub } from './sample/loadSampleClub';
@@ -35,5 +36,6 @@ export const browserServices: Services = {
   shareText: showSharedText,
   triggerHaptic: () => undefined,
   printer: { printHtml: showPrintPreview, sharePdf: showPrintPreview },
+  files: browserFiles,
   Pager: BrowserPager,
 };

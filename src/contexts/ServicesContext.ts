@@ -19,6 +19,18 @@ export interface Printer {
   sharePdf(html: string, title: string): Promise<void>;
 }
 
+export interface PickedFile {
+  byteCount: number;
+  readText(): Promise<string>;
+}
+
+export interface Files {
+  /** Hands a JSON file to the share sheet. Resolves to false if the platform reports a dismissal. */
+  shareJsonFile(fileName: string, json: string): Promise<boolean>;
+  /** Opens the system file picker. Resolves to undefined if it is cancelled. */
+  pickFile(): Promise<PickedFile | undefined>;
+}
+
 /** The interface for local reminders. No feature schedules one. */
 export interface Notifier {
   schedule(id: string, at: Timestamp, text: string): Promise<void>;
@@ -32,6 +44,7 @@ export interface Services {
   shareText(message: string): Promise<void>;
   triggerHaptic(): void;
   printer: Printer;
+  files: Files;
   Pager: ComponentType<PagerProps>;
 }
 

@@ -1,6 +1,7 @@
 import type { Services } from '../contexts/ServicesContext';
 import { openClub } from '../storage/club';
 import { openExpoSqlite } from '../storage/expoSqlite';
+import { files } from './files';
 import { NativePager } from './NativePager';
 import { printer } from './printer';
 import { shareText } from './shareText';
@@ -12,5 +13,6 @@ export const deviceServices: Services = {
   shareText,
   triggerHaptic,
   printer,
+  files,
   Pager: NativePager,
 };

@@ -11,6 +11,24 @@ export function createPrintRecorder() {
   return { documents, printHtml: recordDocument, sharePdf: recordDocument };
 }
 
+/** Records shared files. The picker returns `pickedText`, or is cancelled while that is undefined. */
+export function createFileRecorder() {
+  const recorder = {
+    sharedFiles: [],
+    pickedText: undefined,
+    async shareJsonFile(fileName, json) {
+      recorder.sharedFiles.push({ fileName, json });
+      return true;
+    },
+    async pickFile() {
+      const text = recorder.pickedText;
+      if (text === undefined) return undefined;
+      return { byteCount: Buffer.byteLength(text), readText: async () => text };
+    },
+  };
+  return recorder;
+}
+
 export function createNotifierRecorder() {
   const calls = [];
   return {

@@ -4,7 +4,7 @@ import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-librar
 import { ServicesContext } from '../../src/contexts/ServicesContext';
 import { NativePager } from '../../src/device/NativePager';
 import { openTestClub, storeEvent } from './memoryDatabase';
-import { createPrintRecorder, createShareRecorder } from './recorders';
+import { createFileRecorder, createPrintRecorder, createShareRecorder } from './recorders';
 
 /** Renders the whole app on an in-memory database, opened on `event` if one is given. */
 export async function renderApp({ event, players = [], url = '/', services = {} } = {}) {
@@ -21,6 +21,7 @@ export async function renderApp({ event, players = [], url = '/', services = {} 
     shareText: shareRecorder.shareText,
     triggerHaptic: () => undefined,
     printer: printRecorder,
+    files: createFileRecorder(),
     Pager: NativePager,
     ...services,
   };
@@ -33,6 +34,7 @@ export async function renderApp({ event, players = [], url = '/', services = {} 
     ...testClub,
     sharedMessages: shareRecorder.messages,
     printedDocuments: printRecorder.documents,
+    files: allServices.files,
   };
 }
 
