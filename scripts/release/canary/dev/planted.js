@@ -1,0 +1,1 @@
+console.log('The release check must report this module.');
