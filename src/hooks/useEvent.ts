@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useClub } from '../contexts/ClubContext';
-import type { ClubEvent } from '../rules';
+import { getById, type ClubEvent } from '../rules';
 import type { LoggedAction } from '../storage/actionLog';
 import { useNow } from './useNow';
 
@@ -30,6 +30,12 @@ export function useLatestEvent<State extends ClubEvent>(snapshot: State): State 
   const { events } = useClub();
   const latest = useStore(events.state, (state) => state[snapshot.id]?.event);
   return (latest as State | undefined) ?? snapshot;
+}
+
+/** A getter for the latest version of `event`. Its identity survives saves, so handlers can too. */
+export function useEventGetter<State extends ClubEvent>({ id }: State): () => State {
+  const { events } = useClub();
+  return () => getById(events.state.getState(), id).event as State;
 }
 
 export function useLastAction(eventId: string): LoggedAction | undefined {

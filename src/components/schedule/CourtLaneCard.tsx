@@ -1,21 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
 import { useOpenSheet } from '../../contexts/SheetContext';
 import {
+  formatCount,
   formatPairing,
   formatTime,
   getMatchDetails,
+  type Booking,
   type CourtLane,
   type ScheduledEvent,
 } from '../../rules';
-import { Button, Card, Column, Pill, Row, Text, Touchable, type PillProps } from '../kit';
+import { Button, Card, Pill, Row, Text, Touchable, type PillProps } from '../kit';
 import { MoveSheet } from './MoveSheet';
 import { QueueRow } from './QueueRow';
 import type { OpenMatch } from './useOpenMatch';
-
-const COLLAPSED_QUEUE_LENGTH = 1;
 
 interface CourtLaneCardProps {
   event: ScheduledEvent;
@@ -23,96 +23,99 @@ interface CourtLaneCardProps {
   onEnterScore: OpenMatch;
 }
 
+/** A court with its current match and the next in its queue. The rest of the queue unfolds. */
 export function CourtLaneCard({ event, lane, onEnterScore }: CourtLaneCardProps): ReactElement {
   const { court, current, queue } = lane;
   const openSheet = useOpenSheet();
   const [isExpanded, setIsExpanded] = useState(false);
   const status = getLaneStatus(lane);
-  const hiddenCount = queue.length - COLLAPSED_QUEUE_LENGTH;
+  const [nextBooking, ...laterBookings] = queue;
   const openMove: OpenMatch = (matchId) =>
     openSheet(<MoveSheet event={event} matchId={matchId} onEnterScore={onEnterScore} />);
 
+  const expandButton = laterBookings.length > 0 && (
+    <Button
+      variant="text"
+      icon={isExpanded ? 'chevron-up' : 'chevron-down'}
+      label={`+${laterBookings.length}`}
+      accessibilityLabel={`${isExpanded ? 'Hide' : 'Show'} ${formatCount(laterBookings.length, 'later match', 'later matches')} on ${court.name}`}
+      onPress={() => setIsExpanded(!isExpanded)}
+    />
+  );
+
   return (
     <Card flush tone={status.tone} testID={`lane-${court.order + 1}`}>
-      <Column style={styles.head}>
-        <Row>
-          <Text role="heading" variant="heading" fill>
+      <Row style={styles.header}>
+        <Row wrap fill>
+          <Text role="heading" variant="heading">
             {court.name}
           </Text>
           <Pill {...status} />
         </Row>
         {current && (
-          <CurrentMatch
-            event={event}
-            matchId={current.fixture.id}
-            onEnterScore={onEnterScore}
-            onMove={openMove}
+          <Button
+            label="Move"
+            accessibilityLabel={`Move the match on ${court.name}`}
+            variant="text"
+            onPress={() => openMove(current.fixture.id)}
           />
         )}
-      </Column>
-      {(isExpanded ? queue : queue.slice(0, COLLAPSED_QUEUE_LENGTH)).map((booking) => (
-        <QueueRow key={booking.fixture.id} event={event} booking={booking} onPress={openMove} />
-      ))}
-      {hiddenCount > 0 && (
-        <Button
-          variant="text"
-          icon={isExpanded ? 'chevron-up' : 'chevron-down'}
-          label={isExpanded ? 'Show less' : `${hiddenCount} more to follow`}
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
+      </Row>
+      {current && <CurrentMatch event={event} booking={current} onEnterScore={onEnterScore} />}
+      {nextBooking && (
+        <QueueRow event={event} booking={nextBooking} onPress={openMove} action={expandButton} />
       )}
+      {isExpanded &&
+        laterBookings.map((booking) => (
+          <QueueRow key={booking.fixture.id} event={event} booking={booking} onPress={openMove} />
+        ))}
     </Card>
   );
 }
 
 function getLaneStatus({ court, current }: CourtLane): PillProps {
   if (!court.available) return { label: 'Out of use', tone: 'warning', icon: 'close-circle' };
-  if (!current) return { label: 'Free', tone: 'neutral' };
-  return {
-    label: `Playing since ${formatTime(current.start)}`,
-    tone: 'primary',
-    icon: 'radio-button-on',
-  };
+  return current
+    ? { label: 'Playing', tone: 'primary', icon: 'radio-button-on' }
+    : { label: 'Free', tone: 'neutral' };
 }
 
 interface CurrentMatchProps {
   event: ScheduledEvent;
-  matchId: string;
+  booking: Booking;
   onEnterScore: OpenMatch;
-  onMove: OpenMatch;
 }
 
-function CurrentMatch({ event, matchId, onEnterScore, onMove }: CurrentMatchProps): ReactElement {
-  const details = getMatchDetails(event, matchId);
-  const pairing = formatPairing(details);
+function CurrentMatch({
+  event,
+  booking: { fixture, start },
+  onEnterScore,
+}: CurrentMatchProps): ReactElement {
+  const details = getMatchDetails(event, fixture.id);
+  const enterScore = (): void => onEnterScore(fixture.id);
   return (
-    <>
-      <Touchable onPress={() => onEnterScore(matchId)}>
-        <Text variant="label" color="textMuted">
-          {details.title}
-        </Text>
+    <Row style={styles.current}>
+      <Touchable onPress={enterScore} style={styles.sides}>
         <Text weight="semibold">{details.sideNames.a}</Text>
         <Text weight="semibold">
           <Text color="textMuted">v </Text>
           {details.sideNames.b}
         </Text>
+        <Text variant="caption" color="textMuted">
+          {details.title} · Since {formatTime(start)}
+        </Text>
       </Touchable>
-      <Row wrap>
-        <Button
-          label="Enter score"
-          accessibilityLabel={`Enter score for ${pairing}`}
-          fill
-          onPress={() => onEnterScore(matchId)}
-        />
-        <Button
-          label="Move"
-          accessibilityLabel={`Move ${pairing}`}
-          variant="secondary"
-          onPress={() => onMove(matchId)}
-        />
-      </Row>
-    </>
+      <Button
+        label="Score"
+        accessibilityLabel={`Enter score for ${formatPairing(details)}`}
+        onPress={enterScore}
+      />
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({ head: { paddingHorizontal: SPACING.md, paddingVertical: 12 } });
+const styles = StyleSheet.create({
+  header: { minHeight: MIN_TOUCH_SIZE, paddingLeft: SPACING.md, paddingRight: SPACING.sm },
+  current: { paddingLeft: SPACING.md, paddingRight: 12, paddingBottom: 12 },
+  sides: { flex: 1 },
+});

@@ -9,6 +9,7 @@ import {
   type CurrentSheet,
   type OpenSheet,
 } from '../../contexts/SheetContext';
+import { useToasts } from '../../contexts/ToastContext';
 import { ConfirmSheet } from './ConfirmSheet';
 
 interface StackedSheet {
@@ -20,15 +21,20 @@ interface StackedSheet {
 /** Renders the stack of sheets above the screens. Screen readers reach only the top layer. */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const [sheets, setSheets] = useState<StackedSheet[]>([]);
+  const { hideToast } = useToasts();
   const lastKey = useRef(0);
   const topSheet = sheets.filter((sheet) => sheet.isOpen).at(-1);
 
-  const openSheet = useCallback<OpenSheet>((element) => {
-    Keyboard.dismiss();
-    lastKey.current += 1;
-    const sheet = { key: lastKey.current, element, isOpen: true };
-    setSheets((stack) => [...stack, sheet]);
-  }, []);
+  const openSheet = useCallback<OpenSheet>(
+    (element) => {
+      Keyboard.dismiss();
+      hideToast();
+      lastKey.current += 1;
+      const sheet = { key: lastKey.current, element, isOpen: true };
+      setSheets((stack) => [...stack, sheet]);
+    },
+    [hideToast],
+  );
 
   const requestConfirmation = useCallback<RequestConfirmation>(
     (warning) =>

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '../../constants/theme';
@@ -35,35 +35,38 @@ export function ToastHost({ children }: { children: ReactNode }): ReactElement {
   return (
     <ToastContext value={toasts}>
       {children}
-      {toast && (
-        <View style={styles.overlay}>
-          <Snackbar
-            key={toast.key}
-            testID="toast"
-            visible
-            duration={DURATION_MS}
-            onDismiss={toasts.hideToast}
-            wrapperStyle={styles.wrapper}
-            style={styles.toast}
-          >
-            <Row>
-              <Icon
-                name={toast.isError ? 'alert-circle' : 'checkmark-circle'}
-                color={toast.isError ? 'onChrome' : 'mint'}
-              />
-              <Text variant="small" weight="medium" color="onChrome" fill>
-                {toast.message}
-              </Text>
-            </Row>
-          </Snackbar>
-        </View>
-      )}
+      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+        {toast && (
+          <View style={styles.area}>
+            <Snackbar
+              key={toast.key}
+              testID="toast"
+              visible
+              duration={DURATION_MS}
+              onDismiss={toasts.hideToast}
+              wrapperStyle={styles.wrapper}
+              style={styles.toast}
+            >
+              <Row>
+                <Icon
+                  name={toast.isError ? 'alert-circle' : 'checkmark-circle'}
+                  color={toast.isError ? 'onChrome' : 'mint'}
+                />
+                <Text variant="small" weight="medium" color="onChrome" fill>
+                  {toast.message}
+                </Text>
+              </Row>
+            </Snackbar>
+          </View>
+        )}
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', inset: 0, alignItems: 'center', pointerEvents: 'none' },
+  overlay: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  area: { flex: 1, alignItems: 'center' },
   wrapper: { bottom: BOTTOM_OFFSET, maxWidth: MAX_CONTENT_WIDTH },
   toast: { marginHorizontal: SPACING.md, borderRadius: RADII.lg, pointerEvents: 'none' },
 });

@@ -14,6 +14,12 @@ import { Button, Notice } from '../kit';
 import { EntryPickerSheet } from '../players/EntryPickerSheet';
 import { NameListSheet } from '../players/NameListSheet';
 
+export function canAddEntry(tournament: Tournament): boolean {
+  const { status, config } = tournament;
+  if (config.format === 'compass') return false;
+  return status === 'draft' || (status === 'live' && listFillableByes(tournament).length > 0);
+}
+
 /** Adds an entry in place of a bye or, before play when there is no bye, by drawing again. */
 export function AddEntrySheet({ tournament }: { tournament: Tournament }): ReactElement {
   const runCommand = useCommand(tournament);

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 
+import { useOpenSheet } from '../../contexts/SheetContext';
 import type { Tournament } from '../../rules';
 import { ListCard, ListRow, Section } from '../kit';
+import { AddEntrySheet, canAddEntry } from './AddEntrySheet';
 import { useDrawEditing } from './useDrawEditing';
 
 export function DrawActions({ tournament }: { tournament: Tournament }): ReactElement {
-  const { redraw, openSwap, openAddEntry } = useDrawEditing(tournament);
+  const openSheet = useOpenSheet();
+  const { redraw, openSwap } = useDrawEditing(tournament);
   return (
     <Section title="Change the draw" icon="git-merge">
       <ListCard>
@@ -23,12 +26,14 @@ export function DrawActions({ tournament }: { tournament: Tournament }): ReactEl
           description="Neither may have started"
           onPress={() => openSwap()}
         />
-        <ListRow
-          icon="person-add-outline"
-          title="Add an entry"
-          description="A newcomer fills a bye"
-          onPress={openAddEntry}
-        />
+        {canAddEntry(tournament) && (
+          <ListRow
+            icon="person-add-outline"
+            title="Add an entry"
+            description="Someone who is not in the draw yet"
+            onPress={() => openSheet(<AddEntrySheet tournament={tournament} />)}
+          />
+        )}
       </ListCard>
     </Section>
   );

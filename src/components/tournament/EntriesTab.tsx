@@ -6,12 +6,11 @@ import { listNamedEntries, type Entry, type Tournament } from '../../rules';
 import { Button, ListPage, ListRow, Pill, SearchField, Section } from '../kit';
 import { NoSearchResults } from '../players/NoSearchResults';
 import { CheckInChip } from '../schedule/CheckInChip';
+import { AddEntrySheet, canAddEntry } from './AddEntrySheet';
 import { EntrySheet } from './EntrySheet';
-import { useDrawEditing } from './useDrawEditing';
 
 export function EntriesTab({ tournament }: { tournament: Tournament }): ReactElement {
   const openSheet = useOpenSheet();
-  const { openAddEntry } = useDrawEditing(tournament);
   const entries = listNamedEntries(tournament);
   const { query, setQuery, results } = useNameSearch(entries);
   const isOpen = tournament.finishedAt === undefined;
@@ -30,13 +29,13 @@ export function EntriesTab({ tournament }: { tournament: Tournament }): ReactEle
               isOpen ? `${presentCount} of ${entries.length} here` : `${entries.length} entries`
             }
             trailing={
-              isOpen && (
+              canAddEntry(tournament) && (
                 <Button
                   label="Add"
                   accessibilityLabel="Add an entry"
                   variant="secondary"
                   icon="person-add-outline"
-                  onPress={openAddEntry}
+                  onPress={() => openSheet(<AddEntrySheet tournament={tournament} />)}
                 />
               )
             }

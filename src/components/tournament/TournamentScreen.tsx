@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useOpenSheet } from '../../contexts/SheetContext';
+import { useEventGetter } from '../../hooks/useEvent';
 import {
   buildDrawSheetHtml,
   buildDrawText,
@@ -21,8 +22,9 @@ import { TournamentScoreSheet } from './TournamentScoreSheet';
 
 export function TournamentScreen({ tournament }: { tournament: Tournament }): ReactElement {
   const openSheet = useOpenSheet();
+  const getTournament = useEventGetter(tournament);
   const openScore: OpenMatch = (matchId) =>
-    openSheet(<TournamentScoreSheet tournament={tournament} matchId={matchId} />);
+    openSheet(<TournamentScoreSheet tournament={getTournament()} matchId={matchId} />);
   const openMatch = useOpenMatch(tournament, openScore);
   const buildSummary = (): string => buildTournamentSummary(tournament);
   const texts = [

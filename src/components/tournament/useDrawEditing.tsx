@@ -6,7 +6,6 @@ import { useCommand } from '../../hooks/useCommand';
 import {
   describePosition,
   getGroupStage,
-  listFillableByes,
   listPositions,
   redrawTournament,
   swapPositions,
@@ -14,13 +13,11 @@ import {
   type Tournament,
 } from '../../rules';
 import { NameListSheet } from '../players/NameListSheet';
-import { AddEntrySheet } from './AddEntrySheet';
 
 interface DrawEditing {
   redraw: () => Promise<boolean>;
   /** Asks for two positions, or only for the second if `firstPosition` is given. */
   openSwap: (firstPosition?: number) => void;
-  openAddEntry: () => void;
 }
 
 export function useDrawEditing(tournament: Tournament): DrawEditing {
@@ -52,17 +49,7 @@ export function useDrawEditing(tournament: Tournament): DrawEditing {
     );
   }
 
-  function openAddEntry(): void {
-    if (tournament.status === 'draft' || listFillableByes(tournament).length > 0) {
-      openSheet(<AddEntrySheet tournament={tournament} />);
-    } else {
-      showError(
-        'There is no bye left to fill. Tap someone who has not played to substitute them instead.',
-      );
-    }
-  }
-
-  return { redraw: () => runCommand(redrawTournament, undefined), openSwap, openAddEntry };
+  return { redraw: () => runCommand(redrawTournament, undefined), openSwap };
 }
 
 function listUnstartedPositions(

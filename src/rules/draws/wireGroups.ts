@@ -21,7 +21,6 @@ export function appendGroup(nodes: MatchNode[], entryIds: string[], groupIndex: 
   buildRoundRobin(entryIds.length).forEach((pairs, roundIndex) => {
     pairs.forEach(([indexA, indexB], indexInRound) => {
       nodes.push({
-        // The id omits the round, so results stay valid when a late entry changes the rounds.
         id: `${stage.id}-${indexA + 1}v${indexB + 1}`,
         index: nodes.length,
         stage,

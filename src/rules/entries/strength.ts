@@ -1,4 +1,4 @@
-import { isNotNil, mean } from 'es-toolkit';
+import { isNotNil, mean, round } from 'es-toolkit';
 
 import { shuffleItems } from '../common';
 import type { Player, Random } from '../model';
@@ -8,7 +8,8 @@ const MISSING = -1;
 
 function getMean(players: Player[], field: 'rating' | 'level'): number {
   const values = players.map((player) => player[field]).filter(isNotNil);
-  return values.length === 0 ? MISSING : mean(values);
+  // Rounded, so that floating-point error does not separate pairs of equal strength.
+  return values.length === 0 ? MISSING : round(mean(values), 4);
 }
 
 export function hasKnownStrength(players: Player[]): boolean {
@@ -35,6 +36,6 @@ export function describeStrength(players: Player[]): string {
   const values = { Rating: getMean(players, 'rating'), Level: getMean(players, 'level') };
   return Object.entries(values)
     .filter(([, value]) => value !== MISSING)
-    .map(([label, value]) => `${label} ${Number(value.toFixed(3))}`)
+    .map(([label, value]) => `${label} ${value}`)
     .join(' · ');
 }

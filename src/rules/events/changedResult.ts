@@ -4,7 +4,7 @@ import { hasEnteredScore, type EventBase, type Match } from '../model';
 
 const RESULT_FIELDS = ['entryAIds', 'entryBIds', 'status', 'sets'] as const;
 
-function isSameResult(before: Match | undefined, after: Match | undefined): boolean {
+export function isSameResult(before: Match | undefined, after: Match | undefined): boolean {
   if (!hasEnteredScore(before) || !hasEnteredScore(after))
     return hasEnteredScore(before) === hasEnteredScore(after);
   return (

@@ -11,8 +11,11 @@ export interface MatchDetails {
   allowDraw: boolean;
 }
 
+/** "Ann Reid v Bea Shah". A side that names another match is put in parentheses. */
 export function formatPairing({ sideNames }: Pick<MatchDetails, 'sideNames'>): string {
-  return `${sideNames.a} v ${sideNames.b}`;
+  return [sideNames.a, sideNames.b]
+    .map((name) => (name.includes(' v ') ? `(${name})` : name))
+    .join(' v ');
 }
 
 export function getCourtName(event: DayEvent, courtId: string | undefined): string {

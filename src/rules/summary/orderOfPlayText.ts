@@ -10,7 +10,7 @@ export function buildOrderOfPlayText(event: ScheduledEvent, now: Timestamp): str
     const details = getMatchDetails(event, fixture.id);
     const qualifier = record?.scheduledAt === start ? 'Not before' : 'About';
     const time = record?.status === 'playing' ? 'Now' : `${qualifier} ${formatTime(start)}`;
-    return `${time}: ${formatPairing(details)} (${details.title})`;
+    return `${time}: ${formatPairing(details)} · ${details.title}`;
   }
 
   const { lanes, expectedFinish } = getOrderOfPlay(event, now);

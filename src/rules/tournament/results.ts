@@ -1,6 +1,7 @@
 import { difference, omit } from 'es-toolkit';
 
 import { findDrawMatch } from '../draws';
+import { isSameResult } from '../events';
 import {
   createRefusal,
   hasEnteredScore,
@@ -54,6 +55,11 @@ export const recordResult: Command<Tournament, ResultInput> = (
     markWithdrawn,
     reinstatedIds.reduce(markReinstated, tournament),
   );
+
+  if (isSameResult(match.record, record)) {
+    const action = { type: 'edit_withdrawal', description: 'Changed who is out of the event' };
+    return completeChange(tournament, withEntries, action, now);
+  }
 
   const description = describeResult(format, score, sideNames);
   const action = { type: 'record_result', description: `Recorded that ${description}` };

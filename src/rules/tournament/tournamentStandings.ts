@@ -1,4 +1,4 @@
-import { compareNames, getAt } from '../common';
+import { compareNames, getAt, getById } from '../common';
 import {
   getChampionTitle,
   getMatchTitle,
@@ -39,28 +39,35 @@ export function listChampions(tournament: Tournament): Champion[] {
   );
 }
 
-/** How far each entry in a bracket has got, best first. */
+/** How far each entry in a bracket has got. Those still playing come first, then the rest by position. */
 export function listStandings(tournament: Tournament): Standing[] {
   const brackets = listBrackets(tournament);
-  return [...getLastMatches(tournament)]
-    .map(([entryId, matches]) => {
-      const { position, bestPosition } = getPosition(entryId, matches);
-      const descriptions = matches.map((match) => describeProgress(entryId, match, brackets));
-      const shownDescriptions =
-        tournament.config.format === 'compass' ? descriptions.slice(-1) : descriptions;
-      if (tournament.entries[entryId]?.withdrawn) shownDescriptions.push('Withdrew');
-      const standing = {
-        entryId,
-        position,
-        description: shownDescriptions.filter(Boolean).join(' · '),
-      };
-      return { standing, bestPosition, name: getEntryName(tournament, entryId) };
-    })
-    .sort(
-      (first, second) =>
-        first.bestPosition - second.bestPosition || compareNames(first.name, second.name),
-    )
-    .map(({ standing }) => standing);
+  const rows = [...getLastMatches(tournament)].map(([entryId, matches]) => {
+    const shownMatches = tournament.config.format === 'compass' ? matches.slice(-1) : matches;
+    const descriptions = shownMatches.map((match) => describeProgress(entryId, match, brackets));
+    if (getById(tournament.entries, entryId).withdrawn) descriptions.push('Withdrew');
+
+    const rankedMatches = matches.filter(({ node }) => node.stage.kind !== 'consolation');
+    const rankedMatch = getAt(rankedMatches, rankedMatches.length - 1);
+    const isPlaying = isUnfinished(rankedMatch);
+    const position = getPosition(entryId, rankedMatch);
+    const description = descriptions.filter(Boolean).join(' · ');
+    return {
+      standing: { entryId, position: isPlaying ? undefined : position, description },
+      isPlaying,
+      position,
+      consolationPosition: getPosition(entryId, getAt(matches, matches.length - 1)),
+      name: getEntryName(tournament, entryId),
+    };
+  });
+  rows.sort(
+    (first, second) =>
+      Number(second.isPlaying) - Number(first.isPlaying) ||
+      first.position - second.position ||
+      first.consolationPosition - second.consolationPosition ||
+      compareNames(first.name, second.name),
+  );
+  return rows.map(({ standing }) => standing);
 }
 
 /** By entry id, the entry's furthest match in each bracket that it has reached, in bracket order. */
@@ -78,19 +85,12 @@ function getLastMatches(tournament: Tournament): Map<string, DrawMatch[]> {
   return lastMatches;
 }
 
-function getPosition(
-  entryId: string,
-  matches: DrawMatch[],
-): { position?: number; bestPosition: number } {
-  const rankedMatches = matches.filter(({ node }) => node.stage.kind !== 'consolation');
-  const match = getAt(rankedMatches, rankedMatches.length - 1);
-  const { winnerPosition = 1 } = match.node.stage;
-  if (isUnfinished(match)) return { bestPosition: winnerPosition };
-  const position =
-    getSlotEntryId(match.winner) === entryId
-      ? winnerPosition
-      : winnerPosition + match.node.roundMatchCount;
-  return { position, bestPosition: position };
+/** The position in its bracket of an entry that gets no further than `match`. */
+function getPosition(entryId: string, { node, winner }: DrawMatch): number {
+  const { winnerPosition = 1 } = node.stage;
+  return getSlotEntryId(winner) === entryId
+    ? winnerPosition
+    : winnerPosition + node.roundMatchCount;
 }
 
 function describeProgress(
