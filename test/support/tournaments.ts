@@ -83,3 +83,12 @@ export function listPlayingMatches(event) {
 export function createNewcomer(id = 'newcomer', gender = 'f') {
   return { id, name: `Nia ${id}`, gender, archived: false, createdAt: START_TIME };
 }
+
+/** Records a walkover to `winner`, or a double walkover if `winner` is undefined. */
+export function recordWalkover(tournament, matchId, winner, withdrawLoser = true) {
+  return runCommand(tournament, recordResult, {
+    matchId,
+    score: { status: 'walkover', winner, sets: [] },
+    withdrawLoser,
+  });
+}

@@ -1,0 +1,91 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { BackHandler } from 'react-native';
+
+import { createSamplePlayers } from '../../dev/sample/players';
+import { flushUpdates, pressElement, renderApp } from '../support/renderApp';
+
+async function pressButtons(...names) {
+  for (const name of names) await pressElement('button', name);
+}
+
+/** Opens the wizard, taps `formatOptions` at step 2, and selects all the players at step 3. */
+async function enterPlayers(playerCount, formatOptions = []) {
+  const app = await renderApp({ players: createSamplePlayers(playerCount) });
+  await pressButtons('Create event', 'Next');
+  for (const name of formatOptions) await pressElement('radio', name);
+  await pressButtons('Next', 'Select all');
+  return app;
+}
+
+test('the draft is restored when the wizard is opened again', async () => {
+  await enterPlayers(6);
+  await pressButtons('Finish later', 'Create event');
+  expect(screen.getByText('6 players entered')).toBeOnTheScreen();
+});
+
+test('Android’s back button goes back one step', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await enterPlayers(6);
+  const [, handleBackPress] = addListener.mock.lastCall;
+  act(() => void handleBackPress());
+  expect(screen.getByText('New event · Step 2 of 6')).toBeOnTheScreen();
+});
+
+test('a ladies’ event offers only eligible players', async () => {
+  await enterPlayers(8, ['Ladies’']);
+  expect(screen.getByText('4 players entered')).toBeOnTheScreen();
+});
+
+test('a doubles player with no partner is named', async () => {
+  await enterPlayers(9, ['Doubles']);
+  await pressButtons('Next');
+  expect(screen.getByText('Siobhán O’Connor has no partner.')).toBeOnTheScreen();
+});
+
+test('a manual pair replaces the automatic one', async () => {
+  await enterPlayers(8, ['Doubles']);
+  await pressElement('tab', 'Pairs (4)');
+  await pressButtons('Choose a partner for Amara Okafor', 'Tom Reid', 'Next');
+  expect(screen.getByLabelText('Unseed Amara Okafor / Tom Reid, seed 1')).toBeOnTheScreen();
+});
+
+test('a compass with 6 entries offers consolation in one tap', async () => {
+  await enterPlayers(6, ['Compass']);
+  await pressButtons('Next');
+  expect(screen.getByText('Compass takes exactly 8 or 16 entries, not 6.')).toBeOnTheScreen();
+  await pressButtons('Play knockout with consolation', 'Next');
+  expect(screen.getByText('Seeds and wildcards')).toBeOnTheScreen();
+});
+
+test('5 entries are told that there is no consolation and offered two matches each', async () => {
+  await enterPlayers(5);
+  await pressButtons('Next', 'Next', 'Next');
+  expect(screen.getByText('No consolation matches')).toBeOnTheScreen();
+  await pressButtons('Give everyone two matches');
+  expect(screen.getByText(/^5 players, 3 byes, 6 matches/)).toBeOnTheScreen();
+});
+
+test('reordered seeds and wildcards reach the draw', async () => {
+  await enterPlayers(4);
+  await pressButtons('Next', 'Move Tom Reid up to seed 1');
+  await pressElement('checkbox', 'Wildcard for Tom Reid');
+  await pressButtons('Next', 'Next', 'Create');
+  expect(screen.getByTestId('main-R1-1')).toHaveTextContent(/^1Tom ReidWC/);
+});
+
+test.each([
+  ['Groups', 6, /Group A winner: .+\nGroup B winner: /],
+  ['Groups with finals', 9, /\nWinner: .+\n\nFinal: /],
+])('%s is played to a shared summary', async (format, matchCount, expectedText) => {
+  const { sharedMessages } = await enterPlayers(6, [format, 'One set']);
+  await pressButtons('Next', 'Next', 'Next', 'Create', 'Start play');
+  for (let count = 0; count < matchCount; count++) {
+    fireEvent.press(screen.getAllByLabelText(/^Enter score for/)[0]);
+    await flushUpdates();
+    fireEvent.press(screen.getAllByLabelText(/ won$/)[0]);
+    await pressElement('radio', '6–2');
+    await pressButtons('Save');
+  }
+  await pressButtons('Close event', 'Share summary');
+  expect(sharedMessages).toEqual([expect.stringMatching(expectedText)]);
+});
