@@ -1,5 +1,8 @@
+import { addMinutes } from 'date-fns/addMinutes';
+
 import type { Court, ScheduledEvent, Timestamp } from '../model';
 import { getFinishTime, getScheduleStart, projectSchedule, type Booking } from '../schedule';
+import { countUngeneratedRounds } from '../social';
 import { listFixtures } from './eventFixtures';
 
 export interface CourtLane {
@@ -11,6 +14,7 @@ export interface CourtLane {
 
 export interface OrderOfPlay {
   lanes: CourtLane[];
+  /** Includes the rounds of a social that are not yet generated. */
   expectedFinish: Timestamp;
 }
 
@@ -24,5 +28,8 @@ export function getOrderOfPlay(event: ScheduledEvent, now: Timestamp): OrderOfPl
     );
     return { court, current, queue: courtBookings.filter((booking) => booking !== current) };
   });
-  return { lanes, expectedFinish: getFinishTime(bookings, start) };
+  const ungeneratedMinutes =
+    event.kind === 'social' ? countUngeneratedRounds(event) * event.avgMatchMin : 0;
+  const expectedFinish = addMinutes(getFinishTime(bookings, start), ungeneratedMinutes).getTime();
+  return { lanes, expectedFinish };
 }

@@ -1,5 +1,6 @@
 import { formatCount } from '../common';
 import { hasScore, type ScheduledEvent, type ScoredMatch } from '../model';
+import { countUngeneratedRounds, getAttendance } from '../social';
 import { listFixtures } from './eventFixtures';
 
 export interface DayProgress {
@@ -23,7 +24,7 @@ export function listResults(event: ScheduledEvent): ScoredMatch[] {
 export function getDayProgress(event: ScheduledEvent): DayProgress {
   const matches = Object.values(event.matches);
   const decidedCount = matches.filter(hasScore).length;
-  const totalCount = decidedCount + listFixtures(event).length;
+  const totalCount = decidedCount + listFixtures(event).length + countUngeneratedMatches(event);
   const playingCount = matches.filter((match) => match.status === 'playing').length;
   return {
     decidedCount,
@@ -31,6 +32,12 @@ export function getDayProgress(event: ScheduledEvent): DayProgress {
     playingCount,
     fraction: decidedCount / Math.max(1, totalCount),
   };
+}
+
+/** The matches that a social's remaining rounds will have with the current players and courts. */
+function countUngeneratedMatches(event: ScheduledEvent): number {
+  if (event.kind !== 'social') return 0;
+  return countUngeneratedRounds(event) * getAttendance(event).matchCount;
 }
 
 /** "5 of 16 matches played · 4 on court" */
