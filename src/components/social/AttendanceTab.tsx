@@ -1,0 +1,93 @@
+import { countBy } from 'es-toolkit';
+import type { ReactElement } from 'react';
+
+import { useOpenSheet } from '../../contexts/SheetContext';
+import { useNameSearch } from '../../hooks/useNameSearch';
+import {
+  formatCount,
+  formatTime,
+  getEntryNoun,
+  isPresent,
+  listEntryIds,
+  listNamedEntries,
+  listResults,
+  listUnscoredRounds,
+  type Entry,
+  type Social,
+} from '../../rules';
+import { Button, ListPage, ListRow, Pill, SearchField, Section, Text } from '../kit';
+import { NoSearchResults } from '../players/NoSearchResults';
+import { CheckInChip } from '../schedule/CheckInChip';
+import { AttendanceSheet } from './AttendanceSheet';
+import { LateArrivalSheet } from './LateArrivalSheet';
+
+export function AttendanceTab({ social }: { social: Social }): ReactElement {
+  const openSheet = useOpenSheet();
+  const entries = listNamedEntries(social);
+  const { query, setQuery, results } = useNameSearch(entries);
+  const isOpen = social.finishedAt === undefined;
+  const scoredRounds = social.rounds.slice(
+    0,
+    social.rounds.length - listUnscoredRounds(social).length,
+  );
+  const restCounts = countBy(
+    scoredRounds.flatMap((round) => round.restingIds),
+    String,
+  );
+  const playedCounts = countBy(listResults(social).flatMap(listEntryIds), String);
+
+  function describeEntry({ id, arriveAt }: Entry): string {
+    const counts = `Played ${playedCounts[id] ?? 0} · Rested ${restCounts[id] ?? 0}`;
+    return arriveAt === undefined ? counts : `${counts} · Arrived ${formatTime(arriveAt)}`;
+  }
+
+  const heading = isOpen ? (
+    <Section
+      icon="people"
+      title={`${entries.filter(isPresent).length} of ${entries.length} here`}
+      trailing={
+        <Button
+          label="Late arrival"
+          variant="secondary"
+          onPress={() => openSheet(<LateArrivalSheet social={social} />)}
+        />
+      }
+    >
+      <Text variant="small" color="textMuted">
+        Tap the name of anyone who is leaving early.
+      </Text>
+    </Section>
+  ) : (
+    <Section icon="people" title={formatCount(entries.length, getEntryNoun(social))} />
+  );
+
+  return (
+    <ListPage
+      joined
+      items={results}
+      getKey={(entry) => entry.id}
+      header={
+        <>
+          {heading}
+          <SearchField label="Search by name" value={query} onChange={setQuery} />
+        </>
+      }
+      empty={<NoSearchResults query={query} />}
+      renderItem={(entry) => (
+        <ListRow
+          title={entry.name}
+          description={describeEntry(entry)}
+          trailing={
+            entry.leaveAt !== undefined && (
+              <Pill label={`Left ${formatTime(entry.leaveAt)}`} tone="warning" />
+            )
+          }
+          actions={isOpen && !entry.withdrawn && <CheckInChip event={social} entry={entry} />}
+          onPress={
+            isOpen ? () => openSheet(<AttendanceSheet social={social} entry={entry} />) : undefined
+          }
+        />
+      )}
+    />
+  );
+}
