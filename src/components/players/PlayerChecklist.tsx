@@ -2,12 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { useOpenSheet } from '../../contexts/SheetContext';
 import { useNameSearch } from '../../hooks/useNameSearch';
-import { describePlayer, type Category, type Gender, type Player } from '../../rules';
+import { CATEGORY_GENDERS, describePlayer, type Category, type Player } from '../../rules';
 import { Button, ListPage, ListRow, Row, SearchField } from '../kit';
 import { NoSearchResults } from './NoSearchResults';
 import { PlayerFormSheet } from './PlayerFormSheet';
-
-const CATEGORY_GENDERS: Partial<Record<Category, Gender>> = { men: 'm', ladies: 'f' };
 
 interface PlayerChecklistProps {
   players: Player[];

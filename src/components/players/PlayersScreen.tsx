@@ -1,3 +1,4 @@
+import { partition } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 
 import { useOpenSheet } from '../../contexts/SheetContext';
@@ -9,6 +10,7 @@ import {
   Chip,
   EmptyState,
   Icon,
+  ListCard,
   ListPage,
   ListRow,
   Loading,
@@ -18,6 +20,7 @@ import {
   SearchField,
 } from '../kit';
 import { NoSearchResults } from './NoSearchResults';
+import { PasteSheet } from './paste/PasteSheet';
 import { PlayerFormSheet } from './PlayerFormSheet';
 
 export function PlayersScreen(): ReactElement {
@@ -27,12 +30,18 @@ export function PlayersScreen(): ReactElement {
 
 function Roster({ players }: { players: Player[] }): ReactElement {
   const openSheet = useOpenSheet();
-  const [isArchiveChosen, setIsArchiveChosen] = useState(false);
-  const archivedCount = players.filter((player) => player.archived).length;
-  const isArchiveShown = isArchiveChosen && archivedCount > 0;
+  const [isArchiveShown, setIsArchiveShown] = useState(false);
+  const hasArchive = players.some((player) => player.archived);
+  if (isArchiveShown && !hasArchive) setIsArchiveShown(false);
   const { query, setQuery, results } = useNameSearch(players);
-  const openNewPlayer = (): void =>
+  const [archivedResults, activeResults] = partition(results, (player) => player.archived);
+  const openPaste = (): void => openSheet(<PasteSheet roster={players} />);
+
+  function openNewPlayer(): void {
     openSheet(<PlayerFormSheet addsSeveral initialName={results.length === 0 ? query : ''} />);
+    setQuery('');
+    setIsArchiveShown(false);
+  }
 
   if (players.length === 0) {
     return (
@@ -47,31 +56,48 @@ function Roster({ players }: { players: Player[] }): ReactElement {
             onPress: openNewPlayer,
           }}
         />
+        <ListCard>
+          <ListRow
+            icon="clipboard-outline"
+            title="Paste a list"
+            description="Add everyone at once, from a chat message or a spreadsheet."
+            accessibilityLabel="Paste a list"
+            trailing={<Icon name="chevron-forward" color="outline" />}
+            onPress={openPaste}
+          />
+        </ListCard>
       </Page>
     );
   }
   return (
     <ListPage
       joined
-      items={results.filter((player) => player.archived === isArchiveShown)}
+      items={isArchiveShown ? archivedResults : activeResults}
       getKey={(player) => player.id}
       header={
         <>
           <SearchField label="Search players" value={query} onChange={setQuery} />
           <Row wrap>
             <Button label="New player" icon="person-add-outline" fill onPress={openNewPlayer} />
+            <Button
+              label="Paste a list"
+              variant="secondary"
+              icon="clipboard-outline"
+              fill
+              onPress={openPaste}
+            />
           </Row>
-          {archivedCount > 0 && (
+          {hasArchive && (
             <Row wrap role="radiogroup" aria-label="Players to show">
               <Chip
-                label={`Active (${players.length - archivedCount})`}
+                label={`Active (${activeResults.length})`}
                 selected={!isArchiveShown}
-                onPress={() => setIsArchiveChosen(false)}
+                onPress={() => setIsArchiveShown(false)}
               />
               <Chip
-                label={`Archived (${archivedCount})`}
+                label={`Archived (${archivedResults.length})`}
                 selected={isArchiveShown}
-                onPress={() => setIsArchiveChosen(true)}
+                onPress={() => setIsArchiveShown(true)}
               />
             </Row>
           )}

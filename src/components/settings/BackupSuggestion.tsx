@@ -15,7 +15,7 @@ export function BackupSuggestion({ since }: { since: Timestamp }): ReactElement 
   const { getNow } = useServices();
   const saveWrite = useSave();
   const times = useDatabaseQuery(loadBackupTimes);
-  const { isSharing, shareBackup } = useShareBackup();
+  const shareBackup = useShareBackup();
 
   if (!times || Object.values(times).some((time) => time >= since)) return null;
   return (
@@ -31,13 +31,7 @@ export function BackupSuggestion({ since }: { since: Timestamp }): ReactElement 
           fill
           onPress={() => saveWrite(() => saveBackupTime(club, 'suggestionDismissed', getNow()))}
         />
-        <Button
-          label="Back up"
-          icon="share-outline"
-          fill
-          loading={isSharing}
-          onPress={shareBackup}
-        />
+        <Button label="Back up" icon="share-outline" fill showsProgress onPress={shareBackup} />
       </Row>
     </Notice>
   );

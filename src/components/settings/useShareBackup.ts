@@ -1,5 +1,4 @@
 import { format } from 'date-fns/format';
-import { useState } from 'react';
 
 import { useClub } from '../../contexts/ClubContext';
 import { useServices } from '../../contexts/ServicesContext';
@@ -10,18 +9,12 @@ import { writeBackup } from '../../storage/backup/writeBackup';
 
 const FAILURE_MESSAGE = 'The backup could not be made. Check there is free space and try again.';
 
-interface BackupSharing {
-  isSharing: boolean;
-  /** Writes a backup file, hands it to the share sheet and records the time. Never rejects. */
-  shareBackup: () => Promise<void>;
-}
-
-export function useShareBackup(): BackupSharing {
+/** Returns a function that shares a backup file and records the time. It never rejects. */
+export function useShareBackup(): () => Promise<void> {
   const club = useClub();
   const { files, getNow } = useServices();
   const { showError } = useToasts();
   const saveWrite = useSave();
-  const [isSharing, setIsSharing] = useState(false);
 
   async function writeAndShare(): Promise<void> {
     const now = getNow();
@@ -32,11 +25,5 @@ export function useShareBackup(): BackupSharing {
     }
   }
 
-  async function shareBackup(): Promise<void> {
-    setIsSharing(true);
-    await writeAndShare().catch(() => showError(FAILURE_MESSAGE));
-    setIsSharing(false);
-  }
-
-  return { isSharing, shareBackup };
+  return () => writeAndShare().catch(() => showError(FAILURE_MESSAGE));
 }

@@ -1,8 +1,10 @@
 import { union, xor } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 
-import { formatCount, type Player } from '../../rules';
+import { useOpenSheet } from '../../contexts/SheetContext';
+import { formatCount, type ImportPlan, type Player } from '../../rules';
 import { Button, Row, TabStrip, Text } from '../kit';
+import { PasteSheet } from '../players/paste/PasteSheet';
 import { PlayerChecklist } from '../players/PlayerChecklist';
 import {
   formatEntryCount,
@@ -50,7 +52,8 @@ function PlayersStep(props: StepProps): ReactElement {
 }
 
 function PlayerSelection({ draft, roster, updateDraft }: StepProps): ReactElement {
-  const { category } = draft;
+  const openSheet = useOpenSheet();
+  const { category, discipline } = draft;
   const players = listSelectablePlayers({ category }, roster);
   const pickedCount = listPickedPlayers(draft, roster).length;
   const selectPlayers = (picked: Player[]): void =>
@@ -61,6 +64,24 @@ function PlayerSelection({ draft, roster, updateDraft }: StepProps): ReactElemen
       ),
     }));
 
+  function enterPastedPlayers({ eligiblePlayers, pairs }: ImportPlan): void {
+    const pastedPairs = pairs.map((pair) => pair.map(({ id }) => id));
+    const pairedIds = new Set(pastedPairs.flat());
+    selectPlayers(eligiblePlayers);
+    updateDraft(({ manualPairs }) => ({
+      manualPairs: [
+        ...manualPairs.filter((pair) => !pair.some((id) => pairedIds.has(id))),
+        ...pastedPairs,
+      ],
+    }));
+  }
+
+  function openPaste(): void {
+    openSheet(
+      <PasteSheet roster={roster} target={{ category, discipline, onEnter: enterPastedPlayers }} />,
+    );
+  }
+
   return (
     <PlayerChecklist
       addsSeveral
@@ -69,6 +90,15 @@ function PlayerSelection({ draft, roster, updateDraft }: StepProps): ReactElemen
       selectedIds={draft.playerIds}
       onToggle={(player) =>
         updateDraft(({ playerIds }) => ({ playerIds: xor(playerIds, [player.id]) }))
+      }
+      actions={
+        <Button
+          label="Paste a list"
+          variant="secondary"
+          icon="clipboard-outline"
+          fill
+          onPress={openPaste}
+        />
       }
       header={
         <Row>

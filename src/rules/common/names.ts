@@ -7,11 +7,29 @@ export const MAX_NAME_LENGTH = 60;
 const INVISIBLE_CHARACTERS =
   /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 
+// Whitespace, and the Braille and Hangul blanks that chat apps use as spaces.
+const SPACES = /[\s\u2800\u3164]+/g;
+
+// A joiner at the edge of a word joins nothing. An unpaired surrogate cannot be stored as UTF-8.
+const STRAY_JOINERS = /(?<=^|\s)[\u200c\u200d]+|(?<![\u200c\u200d])[\u200c\u200d]+(?=\s|$)/g;
+const UNPAIRED_SURROGATES =
+  /[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/g;
+
+// normalize() is quadratic in a run of combining marks, so runs are cut to Unicode's stream-safe 30.
+const EXCESS_COMBINING_MARKS = /(\p{M}{30})\p{M}+/gu;
+
 export const compareNames = new Intl.Collator('en-GB', { numeric: true }).compare;
 
 /** Removes the invisible characters and extra whitespace that typing and pasting leave in `text`. */
 export function normalizeName(text: string): string {
-  return text.replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ').trim().normalize();
+  return text
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(UNPAIRED_SURROGATES, '')
+    .replace(STRAY_JOINERS, '')
+    .replace(EXCESS_COMBINING_MARKS, '$1')
+    .replace(SPACES, ' ')
+    .trim()
+    .normalize();
 }
 
 /** Validates a normalised name of a player, event or court. Returns the message for the field. */
@@ -24,8 +42,8 @@ export function getNameError(name: string): string | undefined {
 
 /** Reduces `text` to a form that ignores case, accents, apostrophes and hyphens. */
 export function toSearchKey(text: string): string {
-  return deburr(normalizeName(text.replace(/[-‐–]/g, ' ')))
-    .replace(/['‘’`.]/g, '')
+  return deburr(normalizeName(text.replace(/[-‐‑–]/g, ' ')).normalize('NFKC'))
+    .replace(/['‘’ʼ´`.]/g, '')
     .toLowerCase();
 }
 

@@ -10,7 +10,7 @@ export type ParsedField =
 
 /** Accepts a decimal point or a decimal comma. Returns NaN for anything but a plain number. */
 function parseDecimal(text: string): number | undefined {
-  const cleanText = normalizeName(text).replace(',', '.');
+  const cleanText = normalizeName(text).normalize('NFKC').replace(',', '.');
   if (cleanText === '') return undefined;
   return /^(\d+(\.\d*)?|\.\d+)$/.test(cleanText) ? Number(cleanText) : NaN;
 }

@@ -1,0 +1,162 @@
+// Reads one item of a chat list: a name, a pair or several names, each with optional annotations.
+import { normalizeName } from '../common';
+import { isChatText, isSentence, type ListLine } from './listLines';
+import { getPastedNameError, hasLetter, parseGender, splitPartners } from './pastedValues';
+import { parseLevel, parseRating } from './playerFields';
+import {
+  createReading,
+  markPair,
+  MAX_ROSTER_ROWS,
+  mergeReadings,
+  quoteText,
+  refuseLongRoster,
+} from './rosterReading';
+import type { PastedPlayer, RosterReading } from './rosterReading';
+
+/** A semicolon, a comma that is not decimal, "v" or the next item's number, outside brackets. */
+const ITEM_SEPARATOR = /(?:;|(?<!\d),|,(?!\d)| vs?\.? | \d{1,3}[.)] (?=\p{Lu}))(?![^()]{0,80}\))/u;
+const ITEM_LABEL = /^(team|pair|court|box|group) \w{1,2} ?[:–-] ?/i;
+const FINAL_PUNCTUATION = /(?<=\p{Ll}{3})[.!]{1,3}$/u;
+const BRACKETED_ANNOTATION = /[([]([^()[\]]*)[)\]](?= |$)/g;
+
+/** Starts a trailing annotation: a dash, a colon, "+1", an email, or a number unlike "Dave 2". */
+const ANNOTATION_START =
+  / [-–—] ?|[-–—:] | ?(?=\+ ?\d)| (?=\S{1,64}@\w)| (?=(?:level|rating|from|until|till|after|at) \d|£|\d(?!\d{0,3}$))| (?=(?:paid|maybe|tbc)$)/i;
+const CONFIRMATION_MARKS = /[✅✔✓☑👍][\ufe0f\p{Emoji_Modifier}]?/gu;
+const WITHDRAWAL_MARKS = /^~(?=.+~$)|(?<=.)~$|[❌✖🚫]\ufe0f?/gu;
+const NAME_PARTICLES = /^(al|bin|d[aeiou]|de[lnr]|della|dos|el|l[ae]|ter|v[ao]n|y)$/;
+const MAX_LOWERCASE_WORDS = 4;
+
+export function readListItem({ line, text, hasMarker }: ListLine): RosterReading {
+  const parts = text
+    .replace(ITEM_LABEL, '')
+    .replace(FINAL_PUNCTUATION, '')
+    .split(ITEM_SEPARATOR, MAX_ROSTER_ROWS + 1);
+  if (parts.length > MAX_ROSTER_ROWS) return refuseLongRoster(line);
+
+  const items = attachAnnotations(parts.map((part) => part.trim()).filter(Boolean));
+  const leadingName = splitAnnotations(items[0] ?? '').name;
+  if (isSentence(leadingName) || countLowercaseWords(leadingName) > MAX_LOWERCASE_WORDS) {
+    return createReading(
+      line,
+      [],
+      [`${quoteText(text)} does not look like a name, so it was left out.`],
+    );
+  }
+  if (!hasMarker && isChatText(leadingName)) {
+    return createReading(
+      line,
+      [],
+      [
+        `${quoteText(text)} looks like a title, so it was left out. If it is a player, put a dash before it.`,
+      ],
+    );
+  }
+  if (items.length === 2 && items.every((item) => /^[^ /&]+$/.test(item))) {
+    return createReading(
+      line,
+      [],
+      [
+        `${quoteText(text)} could be one player or two, so it was left out. Write the first name first, or one player a line.`,
+      ],
+    );
+  }
+  return mergeReadings(
+    items.map((item, index) => markPair(readPartners(item, line), `${line}.${index}`)),
+  );
+}
+
+/** Joins each part that is not a name, such as "F" or "arriving late", to the name before it. */
+function attachAnnotations(parts: string[]): string[] {
+  const isCapitalized = /^\p{Lu}/u.test(parts[0] ?? '');
+  const items: string[] = [];
+  for (const part of parts.map((text) => text.replace(/^(and|&) /, ''))) {
+    const isRemark = isCapitalized && /^\p{Ll}\P{Lu}*$/u.test(part);
+    const isAnnotation = isRemark || !hasLetter(part) || isSentence(part) || parseAnnotation(part);
+    items.push(isAnnotation && items.length > 0 ? `${items.pop()} - ${part}` : part);
+  }
+  // In "Ann, Bea and Cat", the conjunction ends the list and does not make a pair.
+  const isEnumeration =
+    items.length > 1 && items.slice(0, -1).every((item) => splitPartners(item).length === 1);
+  return isEnumeration ? items.flatMap(splitPartners) : items;
+}
+
+function readPartners(item: string, line: number): RosterReading {
+  const unmarkedItem = item.replace(WITHDRAWAL_MARKS, '');
+  const sharedFields = unmarkedItem === item ? {} : { exclusionReason: 'Crossed out in the list' };
+  // A remark after a dash may contain "and" or a slash, so it is not split.
+  const [names = '', ...remarks] = unmarkedItem.split(/ [-–—] /);
+  const parts = splitPartners(names);
+  return mergeReadings(
+    parts.map((part, index) =>
+      readPlayer(
+        index === parts.length - 1 ? [part, ...remarks].join(' - ') : part,
+        line,
+        sharedFields,
+      ),
+    ),
+  );
+}
+
+function readPlayer(
+  text: string,
+  line: number,
+  sharedFields: Partial<PastedPlayer>,
+): RosterReading {
+  const { name, annotations } = splitAnnotations(text);
+  const error = getPastedNameError(name || text);
+  if (error || !name)
+    return createReading(
+      line,
+      [],
+      [error ?? `${quoteText(text)} has no name, so it was left out.`],
+    );
+
+  const player: PastedPlayer = { name, ...sharedFields };
+  const unreadAnnotations: string[] = [];
+  for (const annotation of annotations) {
+    const fields = parseAnnotation(annotation);
+    if (fields) Object.assign(player, fields);
+    else unreadAnnotations.push(annotation);
+  }
+  const message = `${quoteText(unreadAnnotations.join(', '))} was left off the name ${quoteText(name)}.`;
+  return createReading(line, [player], unreadAnnotations.length > 0 ? [message] : []);
+}
+
+function splitAnnotations(text: string): { name: string; annotations: string[] } {
+  const cleanText = normalizeName(text.replace(CONFIRMATION_MARKS, ' ')).replace(
+    /(?<=[^?] ?)\?{1,3}$/,
+    ' (?)',
+  );
+  const bracketedTexts = Array.from(cleanText.matchAll(BRACKETED_ANNOTATION), (match) => match[1]);
+  const remainder = normalizeName(cleanText.replace(BRACKETED_ANNOTATION, ' '));
+  const nameLength = ANNOTATION_START.exec(remainder)?.index ?? remainder.length;
+  const annotations = [...bracketedTexts, remainder.slice(nameLength)]
+    .flatMap((annotation = '') => annotation.split(/, | [-–—] /))
+    .map((annotation) => annotation.replace(/^[ :–—-]+/, ''))
+    .filter(Boolean);
+  // WhatsApp prefixes a mention with "@", and the name of an unsaved contact with "~".
+  return {
+    name: normalizeName(remainder.slice(0, nameLength).replace(/^[@~ ]+/, '')),
+    annotations,
+  };
+}
+
+/** Reads "F", "level 6", "rating 4.25" or "maybe". An unlabelled number could be a time or a fee. */
+function parseAnnotation(text: string): Partial<PastedPlayer> | undefined {
+  const gender = parseGender(text);
+  if (gender) return { gender };
+  if (/^(\?|maybe|tbc|reserve|sub|out|injured|cancelled)$/i.test(text)) {
+    return { exclusionReason: `Marked ${quoteText(text)} in the list` };
+  }
+  const level = parseLevel(/^level:? ?(.+)/i.exec(text)?.[1] ?? '').value;
+  if (level !== undefined) return { level };
+  const rating = parseRating(/^(?:rating|utr|dupr|ntrp):? ?(.+)/i.exec(text)?.[1] ?? '').value;
+  return rating === undefined ? undefined : { rating };
+}
+
+function countLowercaseWords(text: string): number {
+  return text
+    .split(' ')
+    .filter((word) => /^\p{Ll}/u.test(word) && word !== 'and' && !NAME_PARTICLES.test(word)).length;
+}

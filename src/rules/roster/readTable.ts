@@ -1,0 +1,101 @@
+// Reads cells copied from a spreadsheet or a CSV file.
+import { isEqual } from 'es-toolkit';
+
+import { getAt } from '../common';
+import { listHeaderProblems, listIgnoredLabels, type Header } from './findHeader';
+import { describeInference, inferColumns } from './inferColumns';
+import { isChatText } from './listLines';
+import { parseGender } from './pastedValues';
+import { readTableRows } from './readTableRows';
+import {
+  createReading,
+  MAX_PREAMBLE_ROWS,
+  MAX_ROSTER_ROWS,
+  mergeReadings,
+  refuseLongRoster,
+  type RosterReading,
+} from './rosterReading';
+import {
+  countFilledCells,
+  DELIMITERS,
+  getCell,
+  isMajority,
+  splitRows,
+  type TableRow,
+} from './splitRows';
+
+/** Enough rows to detect that a table exceeds `MAX_ROSTER_ROWS`. */
+const MAX_PARSED_ROWS = MAX_PREAMBLE_ROWS + MAX_ROSTER_ROWS + 1;
+
+/** The number of rows from which the columns of a table without a header are inferred. */
+const SAMPLE_ROW_COUNT = 100;
+
+export function readTableWithHeader(text: string, header: Header): RosterReading {
+  const { row: headerRow, delimiter, columns } = header;
+  if ((columns.name ?? columns.firstName ?? columns.surname) === undefined) {
+    return createReading(
+      headerRow.line,
+      [],
+      [
+        'No column is headed Name, or First name and Surname. Change the heading above the players’ names.',
+      ],
+    );
+  }
+  const rows = splitRows(text, delimiter, MAX_PARSED_ROWS);
+  const excessRow = rows[MAX_PARSED_ROWS - 1];
+  if (excessRow) return refuseLongRoster(excessRow.line);
+
+  // A title is narrower than the header. A row that is as wide may be data that was sorted above it.
+  const minDataWidth = Math.max(2, countFilledCells(headerRow));
+  const misplacedRows = rows.filter(
+    (row) =>
+      row.line < headerRow.line &&
+      (countFilledCells(row) >= minDataWidth || parseGender(getCell(row, columns.gender))),
+  );
+  const dataRows = rows.filter(
+    (row) => row.line > headerRow.line && !isEqual(row.cells, headerRow.cells),
+  );
+  const reading = mergeReadings([
+    ...misplacedRows.map(({ line }) =>
+      createReading(line, [], ['This row is above the headings, so it was left out.']),
+    ),
+    createReading(headerRow.line, [], listHeaderProblems(header)),
+    readTableRows(dataRows, columns, headerRow.cells.length),
+  ]);
+  const ignoredColumns = listIgnoredLabels(header);
+  return ignoredColumns.length > 0 ? { ...reading, ignoredColumns } : reading;
+}
+
+/** Returns undefined unless a delimiter splits `text` into columns, one of which holds names. */
+export function readTableWithoutHeader(text: string): RosterReading | undefined {
+  const delimiter = DELIMITERS.find((candidate) => isTabular(text, candidate));
+  if (!delimiter) return undefined;
+
+  const rows = splitRows(text, delimiter, MAX_PARSED_ROWS);
+  const sampleRows = rows.filter((row) => countFilledCells(row) > 1).slice(0, SAMPLE_ROW_COUNT);
+  // A CSV file has no space after its commas, and a typed "Reid, Ann" has one.
+  const columns = inferColumns(sampleRows, delimiter === ',' && !/,\S/.test(text));
+  if (!columns) return undefined;
+
+  const firstLine = getAt(sampleRows, 0).line;
+  const isTitle = (row: TableRow, index: number): boolean =>
+    index < MAX_PREAMBLE_ROWS && row.line < firstLine && isChatText(row.cells.join(' '));
+  const reading = readTableRows(
+    rows.filter((row, index) => !isTitle(row, index)),
+    columns,
+  );
+  const assumption = reading.players.length > 0 && describeInference(sampleRows, columns);
+  return assumption
+    ? mergeReadings([createReading(firstLine, [], [assumption]), reading])
+    : reading;
+}
+
+function isTabular(text: string, delimiter: string): boolean {
+  const rows = splitRows(text, delimiter, MAX_PREAMBLE_ROWS);
+  // One row without a gender is a list on one line: "Ann, Bea, Cat".
+  if (delimiter !== '\t' && rows.length === 1 && !getAt(rows, 0).cells.some(parseGender))
+    return false;
+  return (
+    isMajority(rows, (row) => row.cells.length > 1) && rows.some((row) => countFilledCells(row) > 1)
+  );
+}
