@@ -1,5 +1,8 @@
-// Reads a league one period at a time, so that opening it does not depend on its history.
-import { indexById, type League, type Period } from '../rules';
+// Reads only the periods of a league that are needed, so that no read depends on its history.
+import { range, sortBy } from 'es-toolkit';
+
+import { getLatestPeriod, getPeriodId, indexById, listPathSteps } from '../rules';
+import type { Box, League, PathStep, Period } from '../rules';
 import type { SqlConnection } from './database';
 import { loadEntryIndex } from './entryIndex';
 import { selectRecords, type Table } from './table';
@@ -20,11 +23,36 @@ import {
   reviewOptionsTable,
 } from './tables/league';
 
-/** Loads a league with the periods that can still change. */
-export async function loadLeague(connection: SqlConnection, event: EventRecord): Promise<League> {
-  const clause = `WHERE event_id = ? AND status <> 'locked' ORDER BY "index"`;
-  const periods = await selectRecords(connection, periodsTable, clause, [event.id]);
-  return loadWithPeriods(connection, event, periods);
+/** Selects the event's records whose `column` holds one of `keys`. */
+function selectByKeys<Item>(
+  connection: SqlConnection,
+  eventId: string,
+  table: Table<Item>,
+  column: string,
+  keys: string[],
+): Promise<Item[]> {
+  const clause = `WHERE event_id = ? AND ${column} IN (SELECT value FROM json_each(?))`;
+  return selectRecords(connection, table, clause, [eventId, JSON.stringify(keys)]);
+}
+
+async function loadBoxesAndMoves(
+  connection: SqlConnection,
+  eventId: string,
+  periods: Period[],
+): Promise<Pick<League, 'boxes' | 'moves'>> {
+  const periodIds = periods.map((period) => period.id);
+  const boxes = await selectByKeys(connection, eventId, boxesTable, 'period_id', periodIds);
+  const moves = await selectByKeys(connection, eventId, boxMovesTable, 'period_id', periodIds);
+  return { boxes: sortBy(boxes, ['level', 'slot']), moves: sortBy(moves, ['order']) };
+}
+
+async function loadMatches(
+  connection: SqlConnection,
+  eventId: string,
+  boxes: Box[],
+): Promise<League['matches']> {
+  const boxIds = boxes.map((box) => box.id);
+  return indexById(await selectByKeys(connection, eventId, matchesTable, 'box_id', boxIds));
 }
 
 async function loadWithPeriods(
@@ -32,48 +60,79 @@ async function loadWithPeriods(
   event: EventRecord,
   periods: Period[],
 ): Promise<League> {
-  const selectByKeys = <Item>(
-    table: Table<Item>,
-    column: string,
-    keys: string[],
-  ): Promise<Item[]> =>
-    selectRecords(
-      connection,
-      table,
-      `WHERE event_id = ? AND ${column} IN (SELECT value FROM json_each(?))`,
-      [event.id, JSON.stringify(keys)],
-    );
-
-  const boxes: League['boxes'] = [];
-  const moves: League['moves'] = [];
-  for (const period of periods) {
-    const selectByPeriod = <Item>(table: Table<Item>, orderBy: string): Promise<Item[]> =>
-      selectRecords(connection, table, `WHERE event_id = ? AND period_id = ? ORDER BY ${orderBy}`, [
-        event.id,
-        period.id,
-      ]);
-    boxes.push(...(await selectByPeriod(boxesTable, 'level, slot')));
-    moves.push(...(await selectByPeriod(boxMovesTable, '"order"')));
-  }
+  const { boxes, moves } = await loadBoxesAndMoves(connection, event.id, periods);
   const absences = await selectEventRecords(connection, absencesTable, event.id);
   const reviewEdits = await selectEventRecords(connection, reviewEditsTable, event.id);
-  const boxIds = boxes.map((box) => box.id);
-  const entryIds = [
+  const entries = await selectByKeys(connection, event.id, entriesTable, 'id', [
     ...boxes.flatMap((box) => box.entryIds),
     ...moves.map((move) => move.entryId),
     ...[...absences, ...reviewEdits].map((record) => record.id),
-  ];
+  ]);
   return {
     ...event,
-    ...(await loadEntryIndex(connection, await selectByKeys(entriesTable, 'id', entryIds))),
+    ...(await loadEntryIndex(connection, entries)),
     kind: 'league',
     config: await selectEventRecord(connection, leaguesTable, event.id),
     periods,
     boxes,
     moves,
-    matches: indexById(await selectByKeys(matchesTable, 'box_id', boxIds)),
+    matches: await loadMatches(connection, event.id, boxes),
     absences: indexById(absences),
     reviewOptions: await selectEventRecord(connection, reviewOptionsTable, event.id),
     reviewEdits: indexById(reviewEdits),
   };
+}
+
+/** Loads a league with the periods that can still change. */
+export async function loadLeague(connection: SqlConnection, event: EventRecord): Promise<League> {
+  const clause = `WHERE event_id = ? AND status <> 'locked' ORDER BY "index"`;
+  const periods = await selectRecords(connection, periodsTable, clause, [event.id]);
+  return loadWithPeriods(connection, event, periods);
+}
+
+/** Loads a league with only the period `periodId`, to be read. It has no period if there is none. */
+export async function loadLeaguePeriod(
+  connection: SqlConnection,
+  event: EventRecord,
+  periodId: string,
+): Promise<League> {
+  const periods = await selectByKeys(connection, event.id, periodsTable, 'id', [periodId]);
+  return loadWithPeriods(connection, event, periods);
+}
+
+/** Lists the league's last `limit` periods, oldest first. */
+export async function listRecentPeriods(
+  connection: SqlConnection,
+  league: League,
+  limit: number,
+): Promise<Period[]> {
+  const periodCount = getLatestPeriod(league).index + 1;
+  const periodIds = range(Math.max(0, periodCount - limit), periodCount).map(getPeriodId);
+  return sortBy(await selectByKeys(connection, league.id, periodsTable, 'id', periodIds), [
+    'index',
+  ]);
+}
+
+/** Loads the path of the player or pair `playerIds` through the league's last `limit` periods. */
+export async function loadMemberPath(
+  connection: SqlConnection,
+  league: League,
+  playerIds: string[],
+  limit: number,
+): Promise<PathStep[]> {
+  const entries = await selectByKeys(
+    connection,
+    league.id,
+    entriesTable,
+    'first_player_id',
+    playerIds,
+  );
+  const entryIds = entries
+    .filter((entry) => entry.playerIds.every((playerId) => playerIds.includes(playerId)))
+    .map((entry) => entry.id);
+  const periods = await listRecentPeriods(connection, league, limit);
+  const { boxes, moves } = await loadBoxesAndMoves(connection, league.id, periods);
+  const ownBoxes = boxes.filter((box) => entryIds.some((id) => box.entryIds.includes(id)));
+  const matches = await loadMatches(connection, league.id, ownBoxes);
+  return listPathSteps({ ...league, periods, boxes, moves, matches }, entryIds);
 }

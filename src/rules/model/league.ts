@@ -102,8 +102,8 @@ export interface ReviewOptions {
 }
 
 /**
- * A league, with any subset of its periods that includes the latest. A stored league is loaded
- * without its locked periods and the records that only they refer to. `matches` holds results only:
+ * A league with some or all of its periods. It is opened without its locked periods and the records
+ * that only they refer to, and every command needs its latest period. `matches` holds results only:
  * unplayed and void fixtures are derived from the boxes.
  */
 export interface League extends EventBase {
