@@ -90,13 +90,15 @@ export async function loadLeague(connection: SqlConnection, event: EventRecord):
   return loadWithPeriods(connection, event, periods);
 }
 
-/** Loads a league with only the period `periodId`, to be read. It has no period if there is none. */
+/** Loads a league with only the period `periodId`, to be read and not changed. */
 export async function loadLeaguePeriod(
   connection: SqlConnection,
   event: EventRecord,
   periodId: string,
 ): Promise<League> {
   const periods = await selectByKeys(connection, event.id, periodsTable, 'id', [periodId]);
+  if (periods.length === 0)
+    throw new RangeError(`league "${event.id}" has no period "${periodId}"`);
   return loadWithPeriods(connection, event, periods);
 }
 

@@ -37,6 +37,10 @@ export interface StandingsRow {
   note?: string;
 }
 
+const COUNT_HEADINGS = { played: 'P', won: 'W', drawn: 'D', lost: 'L' };
+
+type CountField = keyof typeof COUNT_HEADINGS;
+
 interface StandingsTableProps {
   rows: StandingsRow[];
   sport: Sport;
@@ -46,11 +50,14 @@ interface StandingsTableProps {
 /** A round-robin table, for a tournament group or a league box. */
 export function StandingsTable({ rows, sport, onPressRow }: StandingsTableProps): ReactElement {
   const styles = useStyles();
+  const countFields: CountField[] = rows.some(({ row }) => row.drawn > 0)
+    ? ['played', 'won', 'drawn', 'lost']
+    : ['played', 'won', 'lost'];
   return (
     <Card flush>
       <Row gap="none" aria-hidden style={styles.header}>
         <Column fill />
-        {['P', 'W', 'L', 'Pts'].map((heading) => (
+        {[...countFields.map((field) => COUNT_HEADINGS[field]), 'Pts'].map((heading) => (
           <Text
             key={heading}
             variant="label"
@@ -67,6 +74,7 @@ export function StandingsTable({ rows, sport, onPressRow }: StandingsTableProps)
         <TableLine
           key={standing.row.entryId}
           standing={standing}
+          countFields={countFields}
           sport={sport}
           onPress={onPressRow}
         />
@@ -77,12 +85,14 @@ export function StandingsTable({ rows, sport, onPressRow }: StandingsTableProps)
 
 interface TableLineProps {
   standing: StandingsRow;
+  countFields: CountField[];
   sport: Sport;
   onPress?: (entryId: string) => unknown;
 }
 
 function TableLine({
   standing: { row, name, position, zone, note },
+  countFields,
   sport,
   onPress,
 }: TableLineProps): ReactElement {
@@ -95,7 +105,7 @@ function TableLine({
     position,
     name,
     formatCount(row.points, 'point'),
-    `played ${row.played}, won ${row.won}, lost ${row.lost}`,
+    ...countFields.map((field) => `${field} ${row[field]}`),
     percentages,
     remark,
     zone?.label,
@@ -127,16 +137,16 @@ function TableLine({
           </Text>
         )}
       </Column>
-      {[row.played, row.won, row.lost].map((count, index) => (
+      {countFields.map((field) => (
         <Text
-          key={index}
+          key={field}
           variant="small"
           centered
           tabular
           maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           style={styles.count}
         >
-          {count}
+          {row[field]}
         </Text>
       ))}
       <Text

@@ -1,7 +1,7 @@
 // How many boxes a league has, where they are and how they are first filled.
-import { range, sortBy, sum } from 'es-toolkit';
+import { range, sortBy, sum, uniq } from 'es-toolkit';
 
-import { getAt } from '../common';
+import { formatCount, getAt } from '../common';
 import type { Box, BoxPosition, LeagueConfig, LeagueStructure } from '../model';
 
 export const MIN_BOX_SIZE = 4;
@@ -33,6 +33,12 @@ export function getParentPosition({ level, slot }: BoxPosition): BoxPosition {
 export function getBoxSizes(entryCount: number, boxSize: number): number[] {
   const boxCount = Math.min(Math.ceil(entryCount / boxSize), Math.floor(entryCount / MIN_BOX_SIZE));
   return range(boxCount).map((index) => Math.ceil((entryCount - index) / boxCount));
+}
+
+/** "7 boxes of 5 or 6" */
+export function describeBoxSizes(sizes: number[]): string {
+  const distinctSizes = uniq(sizes).sort((first, second) => first - second);
+  return `${formatCount(sizes.length, 'box', 'boxes')} of ${distinctSizes.join(' or ')}`;
 }
 
 /**
@@ -93,6 +99,16 @@ export function createBoxes(periodId: string, positions: FilledPosition[]): Box[
       return { id, periodId, level, slot, name: `Box ${level}${letter}`, entryIds };
     }),
   );
+}
+
+/** The smallest of `boxes` at the level of `lastPosition`, or at the bottom if there is no such level. */
+export function getArrivalBox<Item extends FilledPosition>(
+  boxes: Item[],
+  lastPosition?: BoxPosition,
+): Item {
+  const levels = groupByLevel(boxes);
+  const level = Math.min(lastPosition?.level ?? Infinity, levels.length);
+  return getAt(sortBy(getAt(levels, level - 1), [(box) => box.entryIds.length]), 0);
 }
 
 /** The largest `moveCount` with which nobody goes both ways and no box winner goes down. */

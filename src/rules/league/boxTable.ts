@@ -3,7 +3,15 @@ import { difference, groupBy, sortBy, uniq } from 'es-toolkit';
 
 import { getAt, memoizeByIdentity } from '../common';
 import { getEntryName } from '../events';
-import { hasScore, type Box, type League, type Period, type Score, type Side } from '../model';
+import {
+  hasScore,
+  type Box,
+  type League,
+  type Period,
+  type Score,
+  type ScoredMatch,
+  type Side,
+} from '../model';
 import { rankTable, type TableRow } from '../standings';
 import { getLatestPeriod, listPeriodBoxes } from './periods';
 
@@ -38,18 +46,19 @@ export function getFixtureId({ boxId, a, b }: BoxPairing): string {
   return a < b ? `${boxId}:${a}:${b}` : `${boxId}:${b}:${a}`;
 }
 
-/** The fixture of `pairing`. A played fixture has its sides in the order that was recorded. */
-export function getBoxFixture(league: League, pairing: BoxPairing): BoxFixture {
-  return findPlayedFixture(league, getFixtureId(pairing)) ?? pairing;
+export function parseFixtureId(fixtureId: string): BoxPairing {
+  const parts = fixtureId.split(':');
+  return { boxId: getAt(parts, 0), a: getAt(parts, 1), b: getAt(parts, 2) };
 }
 
-export function findPlayedFixture(
-  league: League,
-  matchId: string,
-): Required<BoxFixture> | undefined {
-  const match = league.matches[matchId];
-  if (!hasScore(match) || match.boxId === undefined) return undefined;
-  const { boxId, entryAIds, entryBIds, status, winner, sets } = match;
+/** The fixture of `pairing`. A played fixture has its sides in the order that was recorded. */
+export function getBoxFixture(league: League, pairing: BoxPairing): BoxFixture {
+  const match = league.matches[getFixtureId(pairing)];
+  return hasScore(match) ? toPlayedFixture(pairing.boxId, match) : pairing;
+}
+
+function toPlayedFixture(boxId: string, match: ScoredMatch): Required<BoxFixture> {
+  const { entryAIds, entryBIds, status, winner, sets } = match;
   return { boxId, a: getAt(entryAIds, 0), b: getAt(entryBIds, 0), score: { status, winner, sets } };
 }
 
@@ -59,7 +68,7 @@ export function getFixtureSideNames(league: League, { a, b }: BoxPairing): Recor
 
 export function getBoxTable(league: League, box: Box): BoxTable {
   const matches = sortBy(groupMatchesByBox(league.matches)[box.id] ?? [], ['finishedAt', 'id']);
-  const results = matches.flatMap((match) => findPlayedFixture(league, match.id) ?? []);
+  const results = matches.map((match) => toPlayedFixture(box.id, match));
   const scores = results.map(({ a, b, score }) => ({ a, b, ...score }));
   const rankEntries = (entryIds: string[]): TableRow[] =>
     rankTable(entryIds, scores, league.config.matchFormat, league.config.points);

@@ -54,7 +54,7 @@ export function listCorrectionMoves(league: League): ProposedMove[] {
       entryId,
       kind: getMoveDirection(currentBox, earnedBox),
       toBoxId: earnedBox.id,
-      reason: `${describeRank(rank, box)} after a corrected result`,
+      reason: `Finished ${describeRank(rank, box)} after a corrected result`,
     };
   });
 }

@@ -24,11 +24,16 @@ export function countQualifyingMatches(row: TableRow): number {
   return row.played - row.walkoverLosses;
 }
 
+/** The tables of the boxes directly below `parent`. */
+export function listChildTables(tables: BoxTable[], parent: BoxPosition): BoxTable[] {
+  return tables.filter(({ box }) => isSamePosition(parent, getParentPosition(box)));
+}
+
 /** Lists the exchanges that `tables`, which are sorted from the top box down, give. */
 export function listExchanges(tables: BoxTable[], rules: ExchangeRules): Exchange[] {
   const exchanges: Exchange[] = [];
   for (const { box, rows } of tables) {
-    const children = tables.filter((table) => isSamePosition(box, getParentPosition(table.box)));
+    const children = listChildTables(tables, box);
     const promotedIds = exchanges.find(({ lowerBox }) => lowerBox === box)?.promotedIds ?? [];
     // The winner never goes down, and nobody goes both ways.
     const relegatableIds = rows

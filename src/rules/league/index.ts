@@ -2,6 +2,7 @@ export * from './boxLayout';
 export * from './boxTable';
 export * from './corrections';
 export * from './createLeague';
+export * from './describeLeagueRules';
 export * from './exchanges';
 export * from './leagueHtml';
 export * from './leagueText';

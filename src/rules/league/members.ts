@@ -15,9 +15,11 @@ import { isValidBoxSize, MAX_BOX_SIZE, MIN_BOX_SIZE } from './boxLayout';
 
 const MAX_LEAGUE_ENTRIES = 200;
 
+export const MEMBER_NOUNS: Record<Discipline, string> = { singles: 'player', doubles: 'pair' };
+
 /** "5 players" or "5 pairs" */
 export function formatMemberCount(count: number, discipline: Discipline): string {
-  return formatCount(count, discipline === 'doubles' ? 'pair' : 'player');
+  return formatCount(count, MEMBER_NOUNS[discipline]);
 }
 
 export function getLeagueSizeError(count: number, discipline: Discipline): string | undefined {

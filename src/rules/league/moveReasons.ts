@@ -31,7 +31,7 @@ export function explainPlacement(
 ): ProposedMove | undefined {
   const { entryId, finish, isPinned, cause } = placement;
   const move = { entryId, toBoxId: box.id };
-  const adjustment = isPinned ? 'by the organiser’s choice' : cause && CAUSE_PHRASES[cause];
+  const adjustment = isPinned ? 'by the organiser' : cause && CAUSE_PHRASES[cause];
   if (!finish) {
     if (!league.absences[entryId]) return { ...move, kind: 'joined', reason: 'Joins the league' };
     const reason = `Back from sitting out${adjustment ? `, placed ${adjustment}` : ''}`;
@@ -40,7 +40,7 @@ export function explainPlacement(
 
   const kind = getMoveDirection(finish.table.box, box);
   const detail = adjustment
-    ? `${kind === 'stayed' ? 'stays' : 'moved'} ${adjustment}`
+    ? `${kind === 'stayed' ? 'kept there' : 'moved'} ${adjustment}`
     : explainMinimum(league, finish, kind === 'up');
   if (kind === 'stayed' && !detail) return undefined;
   return {
@@ -60,10 +60,12 @@ export function explainDeparture(league: League, edit: ReviewEdit): ProposedMove
 }
 
 function describeFinish(league: League, { table, row, rank }: Finish): string {
-  if (league.status === 'draft') return `${table.box.name} on strength`;
+  if (league.status === 'draft') return `In ${table.box.name} on strength`;
   const detail =
     row.played === 0 ? 'with no matches played' : describeTiebreaker(row, league.sport);
-  return [describeRank(rank, table.box), detail?.toLowerCase()].filter(Boolean).join(' ');
+  return ['Finished', describeRank(rank, table.box), detail?.toLowerCase()]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** Says how the minimum of matches for promotion affected the entry, if it did. */

@@ -1,12 +1,12 @@
 // The first half of a changeover: where each entry goes before box sizes are balanced.
-import { minBy, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 
-import { createRandom, getAt } from '../common';
+import { createRandom } from '../common';
 import { sortByStrength } from '../entries';
 import { getEntryPlayers } from '../events';
 import type { BoxPosition, League, ReviewEdit } from '../model';
 import type { TableRow } from '../standings';
-import { isSamePosition } from './boxLayout';
+import { getArrivalBox, isSamePosition, type FilledPosition } from './boxLayout';
 import type { BoxTable } from './boxTable';
 import { getDestinations, type Exchange } from './exchanges';
 
@@ -35,6 +35,13 @@ export interface Placement {
 
 export function listPlacementsAt(placements: Placement[], box: BoxPosition): Placement[] {
   return placements.filter(({ position }) => isSamePosition(position, box));
+}
+
+export function fillPositions(positions: BoxPosition[], placements: Placement[]): FilledPosition[] {
+  return positions.map((position) => ({
+    ...position,
+    entryIds: listPlacementsAt(placements, position).map(({ entryId }) => entryId),
+  }));
 }
 
 export function isDeparture(edit: ReviewEdit | undefined): boolean {
@@ -79,7 +86,8 @@ export function createPlacements(
     });
   }
   for (const entryId of listArrivalIds(league)) {
-    addPlacement(entryId, getArrivalPosition(league.absences[entryId], positions, placements));
+    const box = getArrivalBox(fillPositions(positions, placements), league.absences[entryId]);
+    addPlacement(entryId, box);
   }
   return sortBy(placements, [(placement) => getPreviousLevel(league, placement)]);
 }
@@ -90,21 +98,6 @@ function listArrivalIds(league: League): string[] {
     isArrival(league.reviewEdits[id]),
   );
   return sortByStrength(entryIds.sort(), (id) => getEntryPlayers(league, id), createRandom(0));
-}
-
-/** The smallest box at the level of `lastPosition`, or at the bottom if there is no such level. */
-function getArrivalPosition(
-  lastPosition: BoxPosition | undefined,
-  positions: BoxPosition[],
-  placements: Placement[],
-): BoxPosition {
-  const bottomPosition = getAt(positions, positions.length - 1);
-  const level = Math.min(lastPosition?.level ?? Infinity, bottomPosition.level);
-  const smallestPosition = minBy(
-    positions.filter((position) => position.level === level),
-    (position) => listPlacementsAt(placements, position).length,
-  );
-  return smallestPosition ?? bottomPosition;
 }
 
 /** Orders a box: relegated entries, then those that stay or return, promoted entries and joiners. */

@@ -1,16 +1,14 @@
-import { isEqual } from 'es-toolkit';
-
 import { memoizeByIdentity } from '../common';
 import { createRefusal, type Box, type League, type Refusal } from '../model';
 import { arrangeBoxes } from './arrangeBoxes';
-import { createBoxes, getBoxSizes } from './boxLayout';
+import { createBoxes } from './boxLayout';
 import { listBoxTables } from './boxTable';
 import { listExchanges, type Exchange } from './exchanges';
 import { getBoxSizeError, getLeagueSizeError, listMemberPlayers } from './members';
 import { explainDeparture, explainPlacement } from './moveReasons';
 import type { ProposedMove } from './moves';
 import { getLatestPeriod, getPeriodId } from './periods';
-import { isArrival, isDeparture, listPlacementsAt } from './placements';
+import { fillPositions, isArrival, isDeparture, listPlacementsAt } from './placements';
 
 export interface Changeover {
   /** The index of the period that would start. */
@@ -18,8 +16,6 @@ export interface Changeover {
   exchanges: Exchange[];
   boxes: Box[];
   moves: ProposedMove[];
-  /** The boxes have the sizes that splitting gives. */
-  isEven: boolean;
   /** Why the period cannot start yet. */
   refusal?: Refusal;
 }
@@ -38,25 +34,17 @@ export const proposeChangeover = memoizeByIdentity((league: League): Changeover 
   const entryCount = stayingIds.length + edits.filter(isArrival).length;
 
   const { positions, placements } = arrangeBoxes({ league, tables, exchanges, entryCount });
-  const boxes = createBoxes(
-    getPeriodId(periodIndex),
-    positions.map((position) => ({
-      ...position,
-      entryIds: listPlacementsAt(placements, position).map(({ entryId }) => entryId),
-    })),
-  );
+  const boxes = createBoxes(getPeriodId(periodIndex), fillPositions(positions, placements));
   const arrivals = boxes.flatMap((box) =>
     listPlacementsAt(placements, box).flatMap(
       (placement) => explainPlacement(league, placement, box) ?? [],
     ),
   );
-  const sizes = boxes.map((box) => box.entryIds.length);
   return {
     periodIndex,
     exchanges,
     boxes,
     moves: [...arrivals, ...departures.map((edit) => explainDeparture(league, edit))],
-    isEven: isEqual(sizes, getBoxSizes(entryCount, league.config.boxSize)),
     refusal: validateBoxes(league, boxes),
   };
 });

@@ -3,7 +3,6 @@ import { mapValues } from 'es-toolkit';
 
 import { formatDate } from '../common';
 import { formatPlayerNames, getEntryName, insertEntry } from '../events';
-import { createRefusal } from '../model';
 import type { Command, IsoDate, League, Outcome, Player, ReviewEdit } from '../model';
 import { toPosition } from './boxLayout';
 import { deleteReviewEdits, validateCapacity, validateJoiner } from './members';

@@ -81,7 +81,7 @@ describe('promotion and relegation', () => {
 
     expect(findProposedMove(league, 'A4')).toMatchObject({
       kind: 'down',
-      reason: '4th in Box 1 with no matches played',
+      reason: 'Finished 4th in Box 1 with no matches played',
     });
   });
 
@@ -93,7 +93,7 @@ describe('promotion and relegation', () => {
       ['B4', 'B2'],
     );
 
-    expect(findProposedMove(league, 'B2').reason).toBe('1st in Box 2 on head-to-head');
+    expect(findProposedMove(league, 'B2').reason).toBe('Finished 1st in Box 2 on head-to-head');
   });
 });
 
@@ -109,8 +109,11 @@ describe('a minimum of matches to go up', () => {
     );
 
     expect(['B2', 'B3'].map((entryId) => findProposedMove(league, entryId))).toMatchObject([
-      { kind: 'stayed', reason: '2nd in Box 2, short of the 2 matches needed to go up' },
-      { kind: 'up', reason: '3rd in Box 2, in place of someone who played too few matches' },
+      { kind: 'stayed', reason: 'Finished 2nd in Box 2, short of the 2 matches needed to go up' },
+      {
+        kind: 'up',
+        reason: 'Finished 3rd in Box 2, in place of someone who played too few matches',
+      },
     ]);
   });
 
@@ -141,7 +144,9 @@ describe('box sizes', () => {
     const league = markLeavers(playInStartingOrder(createLetteredLeague([4, 6])), 'A1');
 
     expect(formatProposedBoxes(league)).toEqual(['A2 B1 B2 B3', 'A3 A4 B4 B5 B6']);
-    expect(findProposedMove(league, 'B3').reason).toBe('3rd in Box 2, moved to fill a vacancy');
+    expect(findProposedMove(league, 'B3').reason).toBe(
+      'Finished 3rd in Box 2, moved to fill a vacancy',
+    );
   });
 
   test('a leaver causes no further move while the box keeps four', () => {

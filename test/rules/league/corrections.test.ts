@@ -21,8 +21,8 @@ function correctResult(league, a, b) {
 
 test('a correction that changes who should have gone up offers the exchange', () => {
   expect(listCorrectionMoves(correctResult(secondPeriod, 'B3', 'B2'))).toMatchObject([
-    { entryId: 'B3', kind: 'up', reason: '2nd in Box 2 after a corrected result' },
-    { entryId: 'B2', kind: 'down', reason: '3rd in Box 2 after a corrected result' },
+    { entryId: 'B3', kind: 'up', reason: 'Finished 2nd in Box 2 after a corrected result' },
+    { entryId: 'B2', kind: 'down', reason: 'Finished 3rd in Box 2 after a corrected result' },
   ]);
 });
 

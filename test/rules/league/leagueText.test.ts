@@ -58,7 +58,7 @@ test('the outstanding fixtures give the deadline and leave out played ones', () 
 
 test('the ups and downs give each reason', () => {
   expect(buildMovesText(nextLeague, nextLeague.periods[1])).toContain(
-    'GOING UP\nB1: Up to Box 1 (1st in Box 2)\n\nGOING DOWN\nA4: Down to Box 2 (4th in Box 1)',
+    'GOING UP\nB1: Up to Box 1 (Finished 1st in Box 2)\n\nGOING DOWN\nA4: Down to Box 2 (Finished 4th in Box 1)',
   );
 });
 

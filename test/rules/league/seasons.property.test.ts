@@ -1,6 +1,6 @@
 // Runs leagues through 12 periods of partial play and membership changes, and checks every changeover.
 import { range, sum } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { advanceDays, playFixtures } from '../../../dev/sample/leagues';
 import { applyCommand, createSimulationContext, pickRandom } from '../../../dev/sample/simulation';

@@ -1,0 +1,160 @@
+import { sumBy } from 'es-toolkit';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { MAX_BAR_FONT_SCALE, RADII, SPACING } from '../../../constants/theme';
+import { createStylesHook } from '../../../hooks/useTheme';
+import {
+  formatCount,
+  formatMemberCount,
+  getAt,
+  getEntryName,
+  getFixtureProgress,
+  listChildTables,
+  type Box,
+  type BoxTable,
+  type League,
+} from '../../../rules';
+import { Card, Text, Touchable } from '../../kit';
+import { getNameLines } from './nameLines';
+
+const MIN_NODE_WIDTH = 76;
+const CONNECTOR_WIDTH = 2;
+
+interface PyramidProps {
+  league: League;
+  tables: BoxTable[];
+  onPressBox?: (box: Box) => void;
+}
+
+interface NodeProps extends PyramidProps {
+  table: BoxTable;
+}
+
+/** Draws the boxes as a tree. One that is wider than the screen scrolls, starting at its centre. */
+export function Pyramid(props: PyramidProps): ReactElement {
+  const styles = useStyles();
+  const scrollView = useRef<ScrollView>(null);
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const topTable = getAt(props.tables, 0);
+  const minWidth = countLeaves(props.tables, topTable) * MIN_NODE_WIDTH + 2 * SPACING.sm;
+  const width = Math.max(minWidth, viewportWidth);
+
+  useEffect(() => {
+    scrollView.current?.scrollTo({ x: (width - viewportWidth) / 2, animated: false });
+  }, [width, viewportWidth]);
+
+  return (
+    <Card flush testID="pyramid">
+      <ScrollView
+        ref={scrollView}
+        horizontal
+        onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
+      >
+        <View style={[styles.tree, { width }]}>
+          <Subtree {...props} table={topTable} />
+        </View>
+      </ScrollView>
+      {getFixtureProgress(props.tables).playedCount > 0 && (
+        <Text variant="caption" color="textMuted" centered style={styles.caption}>
+          Each box shows who is top of it.
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function countLeaves(tables: BoxTable[], { box }: BoxTable): number {
+  return sumBy(listChildTables(tables, box), (child) => countLeaves(tables, child)) || 1;
+}
+
+function Subtree(props: NodeProps): ReactElement {
+  const styles = useStyles();
+  const children = listChildTables(props.tables, props.table.box);
+  return (
+    <>
+      <BoxNode {...props} />
+      {children.length > 0 && <View style={styles.verticalConnector} />}
+      <View style={styles.children}>
+        {children.map((child, index) => (
+          <View key={child.box.id} style={{ flex: countLeaves(props.tables, child) }}>
+            {children.length > 1 && (
+              <View
+                style={[
+                  styles.horizontalConnector,
+                  index === 0 ? styles.rightHalf : styles.leftHalf,
+                ]}
+              />
+            )}
+            <View style={styles.verticalConnector} />
+            <Subtree {...props} table={child} />
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
+
+function BoxNode({ league, table, onPressBox }: NodeProps): ReactElement {
+  const styles = useStyles();
+  const { box, rows } = table;
+  const { playedCount, totalCount } = getFixtureProgress([table]);
+  const leaderId = playedCount > 0 ? rows[0]?.entryId : undefined;
+  const isTop = box.level === 1;
+  const textProps = { centered: true, numberOfLines: 1, maxFontSizeMultiplier: MAX_BAR_FONT_SCALE };
+  const lines = leaderId
+    ? getNameLines(league, leaderId)
+    : [
+        formatMemberCount(rows.length, league.config.discipline),
+        formatCount(totalCount, 'fixture'),
+      ];
+  return (
+    <View style={styles.nodeSlot}>
+      <Touchable
+        aria-label={`${box.name} in the pyramid${leaderId ? `, led by ${getEntryName(league, leaderId)}` : ''}`}
+        disabled={!onPressBox}
+        onPress={() => onPressBox?.(box)}
+        style={[styles.node, isTop && styles.topNode]}
+      >
+        <Text {...textProps} variant="small" weight="bold" color={isTop ? 'onPrimary' : 'primary'}>
+          {box.name}
+        </Text>
+        {lines.map((line, index) => (
+          <Text key={index} {...textProps} variant="caption" color={isTop ? 'onPrimary' : 'text'}>
+            {line}
+          </Text>
+        ))}
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  tree: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.md },
+  caption: { paddingBottom: 12 },
+  children: { flexDirection: 'row' },
+  nodeSlot: { alignItems: 'center', paddingHorizontal: 2 },
+  node: {
+    width: '100%',
+    maxWidth: 148,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.md,
+    backgroundColor: palette.primaryTint,
+  },
+  topNode: { backgroundColor: palette.primary },
+  verticalConnector: {
+    alignSelf: 'center',
+    width: CONNECTOR_WIDTH,
+    height: 10,
+    backgroundColor: palette.outline,
+  },
+  horizontalConnector: {
+    position: 'absolute',
+    width: '50%',
+    height: CONNECTOR_WIDTH,
+    backgroundColor: palette.outline,
+  },
+  leftHalf: { left: 0 },
+  rightHalf: { right: 0 },
+}));

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
+import { useOpenSheet } from '../../../contexts/SheetContext';
+import { createStylesHook } from '../../../hooks/useTheme';
+import {
+  describeStrength,
+  getEntryName,
+  getEntryPlayers,
+  MOVE_LABELS,
+  type League,
+  type ProposedMove,
+} from '../../../rules';
+import { Icon, IconTile, RowLabel, Touchable } from '../../kit';
+import { MOVE_STYLES } from '../moveStyles';
+import { ReviewEntrySheet } from './ReviewEntrySheet';
+import type { DragHandlers } from './useBoxDrag';
+
+interface ReviewRowProps {
+  league: League;
+  entryId: string;
+  /** Absent for an entry that stays in its box as expected. */
+  move: ProposedMove | undefined;
+  isDragged: boolean;
+  dragHandlers: DragHandlers;
+}
+
+export function ReviewRow({
+  league,
+  entryId,
+  move,
+  isDragged,
+  dragHandlers,
+}: ReviewRowProps): ReactElement {
+  const styles = useStyles();
+  const openSheet = useOpenSheet();
+  // With no minimum distance, the handle takes the touch before the scroll view can.
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(0)
+    .onStart(({ absoluteY }) => dragHandlers.startDrag(entryId, absoluteY))
+    .onUpdate(({ absoluteY }) => dragHandlers.updateDrag(absoluteY))
+    .onEnd((_event, isSuccess) => dragHandlers.endDrag(isSuccess));
+  const strength =
+    league.status === 'draft' ? describeStrength(getEntryPlayers(league, entryId)) : undefined;
+
+  return (
+    <View testID="review-row" style={[styles.row, isDragged && styles.dragged]}>
+      <Touchable
+        accessibilityHint="Choose another box, or take them out of the next period"
+        onPress={() =>
+          openSheet(<ReviewEntrySheet league={league} entryId={entryId} move={move} />)
+        }
+        style={styles.content}
+      >
+        {move ? (
+          <IconTile {...MOVE_STYLES[move.kind]} />
+        ) : (
+          <IconTile icon="person-outline" tone="neutral" />
+        )}
+        <RowLabel
+          title={getEntryName(league, entryId)}
+          description={move ? `${MOVE_LABELS[move.kind]} · ${move.reason}` : strength}
+        />
+      </Touchable>
+      <GestureDetector gesture={dragGesture}>
+        <View testID="drag-handle" aria-hidden collapsable={false} style={styles.handle}>
+          <Icon name="reorder-three" size={24} color="outline" />
+        </View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  row: { flexDirection: 'row', borderTopWidth: 1, borderTopColor: palette.border },
+  dragged: { opacity: 0.3 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingLeft: SPACING.md,
+    paddingVertical: 6,
+  },
+  handle: { width: MIN_TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+}));
