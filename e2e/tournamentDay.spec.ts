@@ -121,6 +121,7 @@ test('a day with a no-show, a newcomer and a late correction ends with the right
   );
   await seedEvent(page, draft);
   await pressButton(page, 'Start play');
+  await expect(page.getByTestId('lane-1')).toContainText('Playing');
 
   await test.step('a newcomer fills the top seed’s bye', async () => {
     await openTab(page, 'Players');

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useOpenSheet } from '../../contexts/SheetContext';
@@ -13,9 +13,8 @@ import {
   resolveDraw,
   type Tournament,
 } from '../../rules';
-import { Button, Chip, Icon, IconButton, Row, Text } from '../kit';
+import { ChipStrip, Icon, IconButton, Row, Text } from '../kit';
 import { NameListSheet } from '../players/NameListSheet';
-import { useDrawEditing } from '../tournament/useDrawEditing';
 import { BracketView } from './BracketView';
 import { GroupView } from './GroupView';
 
@@ -26,7 +25,6 @@ interface DrawTabProps {
 
 export function DrawTab({ tournament, onOpenMatch }: DrawTabProps): ReactElement {
   const openSheet = useOpenSheet();
-  const { redraw, openSwap } = useDrawEditing(tournament);
   const groupTables = listGroupTables(tournament);
   const brackets = listBrackets(tournament);
   const views = [...groupTables, ...brackets];
@@ -65,32 +63,14 @@ export function DrawTab({ tournament, onOpenMatch }: DrawTabProps): ReactElement
 
   return (
     <>
-      {tournament.status === 'draft' && (
-        <Row wrap style={styles.draftActions}>
-          <Button label="Redraw" variant="secondary" icon="shuffle" fill onPress={redraw} />
-          <Button
-            label="Swap"
-            accessibilityLabel="Swap two lines"
-            variant="secondary"
-            icon="swap-vertical"
-            fill
-            onPress={() => openSwap()}
-          />
-        </Row>
-      )}
       <Row gap="none" style={styles.toolbar}>
-        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-          <Row role="radiogroup" aria-label="Draws" style={styles.stages}>
-            {views.map(({ stage }, index) => (
-              <Chip
-                key={stage.id}
-                label={stage.name}
-                selected={index === viewIndex}
-                onPress={() => setViewIndex(index)}
-              />
-            ))}
-          </Row>
-        </ScrollView>
+        <ChipStrip
+          label="Draws"
+          options={views.map(({ stage }, index) => ({ value: index, label: stage.name }))}
+          value={viewIndex}
+          onChange={setViewIndex}
+        />
+
         <IconButton
           icon="search"
           label="Follow a player through the draw"
@@ -121,8 +101,6 @@ export function DrawTab({ tournament, onOpenMatch }: DrawTabProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  draftActions: { paddingHorizontal: SPACING.md, paddingTop: 12 },
   toolbar: { paddingTop: SPACING.sm, paddingRight: SPACING.xs },
-  stages: { paddingHorizontal: SPACING.md },
   following: { paddingLeft: SPACING.md, paddingRight: SPACING.xs },
 });

@@ -1,7 +1,8 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, SPACING } from '../../constants/theme';
+import { useScrollToSelection } from '../../hooks/useScrollToSelection';
 import { usePalette } from '../../hooks/useTheme';
 import type { Option } from './ChoiceField';
 import { Row } from './Layout';
@@ -12,9 +13,6 @@ const VARIANT_COLORS = {
   header: { selected: 'mint', unselected: 'onChromeMuted' },
   body: { selected: 'primary', unselected: 'textMuted' },
 } as const;
-
-/** How much of the strip stays visible before the selected tab. */
-const LEADING_OFFSET = 96;
 
 interface TabStripProps<Value> {
   /** Read by screen readers. */
@@ -35,13 +33,7 @@ export function TabStrip<Value extends string | number>({
 }: TabStripProps<Value>): ReactElement {
   const palette = usePalette();
   const colors = VARIANT_COLORS[variant];
-  const scrollView = useRef<ScrollView>(null);
-  const [tabOffsets, setTabOffsets] = useState<Partial<Record<Value, number>>>({});
-  const selectedOffset = tabOffsets[value] ?? 0;
-
-  useEffect(() => {
-    scrollView.current?.scrollTo({ x: Math.max(0, selectedOffset - LEADING_OFFSET) });
-  }, [selectedOffset]);
+  const [scrollView, recordLayout] = useScrollToSelection(value);
 
   return (
     <ScrollView
@@ -60,9 +52,7 @@ export function TabStrip<Value extends string | number>({
               role="tab"
               aria-selected={isSelected}
               onPress={() => onChange(tab.value)}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setTabOffsets((offsets) => ({ ...offsets, [tab.value]: layout.x }))
-              }
+              onLayout={(event) => recordLayout(tab.value, event)}
               style={[styles.tab, isSelected && { borderBottomColor: palette[colors.selected] }]}
             >
               <Text

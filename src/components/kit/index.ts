@@ -1,6 +1,7 @@
 export * from './Button';
 export * from './Card';
 export * from './Chip';
+export * from './ChipStrip';
 export * from './ChoiceField';
 export * from './DateField';
 export * from './EmptyState';

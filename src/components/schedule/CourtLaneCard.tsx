@@ -13,6 +13,7 @@ import {
   type ScheduledEvent,
 } from '../../rules';
 import { Button, Card, Pill, Row, Text, Touchable, type PillProps } from '../kit';
+import { SideName } from '../players/SideName';
 import { MoveSheet } from './MoveSheet';
 import { QueueRow } from './QueueRow';
 import type { OpenMatch } from './useOpenMatch';
@@ -96,11 +97,8 @@ function CurrentMatch({
   return (
     <Row style={styles.current}>
       <Touchable onPress={enterScore} style={styles.sides}>
-        <Text weight="semibold">{details.sideNames.a}</Text>
-        <Text weight="semibold">
-          <Text color="textMuted">v </Text>
-          {details.sideNames.b}
-        </Text>
+        <SideName name={details.sideNames.a} />
+        <SideName name={details.sideNames.b} isOpponent />
         <Text variant="caption" color="textMuted">
           {details.title} · Since {formatTime(start)}
         </Text>

@@ -10,7 +10,7 @@ import {
   type ScheduledEvent,
 } from '../../rules';
 import { LockBanner } from '../events/LockBanner';
-import { Button, navigateBack, Screen, TabStrip, toOptions } from '../kit';
+import { Button, navigateBack, Row, Screen, TabStrip, toOptions } from '../kit';
 import { useShareText } from '../share/useShareText';
 
 type DayTab = 'schedule' | 'draw' | 'standings' | 'players' | 'actions';
@@ -29,6 +29,8 @@ interface DayEventScreenProps {
   drawLabel: string;
   tabs: Record<DayTab, ReactElement>;
   buildSummary: () => string;
+  /** Buttons beside Start play, on the draw tab of a draft. */
+  draftActions?: ReactNode;
 }
 
 /** The tabs of a tournament or social, with its next step pinned below: start, close or share. */
@@ -38,6 +40,7 @@ export function DayEventScreen({
   drawLabel,
   tabs,
   buildSummary,
+  draftActions,
 }: DayEventScreenProps): ReactElement {
   const runCommand = useCommand(event);
   const shareText = useShareText();
@@ -59,8 +62,14 @@ export function DayEventScreen({
   }
 
   function renderNextStep(): ReactNode {
-    if (event.status === 'draft')
-      return <Button label="Start play" icon="play" onPress={startEvent} />;
+    if (event.status === 'draft') {
+      return (
+        <Row wrap>
+          {tab === 'draw' && draftActions}
+          <Button label="Start play" icon="play" fill onPress={startEvent} />
+        </Row>
+      );
+    }
     if (event.status !== 'live') {
       return (
         tab !== 'actions' && (

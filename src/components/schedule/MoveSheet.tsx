@@ -8,7 +8,6 @@ import { useNow } from '../../hooks/useNow';
 import {
   findBestSlot,
   findFixture,
-  formatPairing,
   formatTime,
   getAt,
   getCourtName,
@@ -24,15 +23,17 @@ import {
   Button,
   Card,
   ChoiceField,
+  Column,
   Icon,
   ListCard,
   ListRow,
   Notice,
   Row,
-  RowLabel,
   Sheet,
+  Text,
   TimeField,
 } from '../kit';
+import { SideName } from '../players/SideName';
 
 interface MoveSheetProps {
   event: ScheduledEvent;
@@ -101,7 +102,13 @@ export function MoveSheet({
       }
     >
       <Card inset tone="primary">
-        <RowLabel title={formatPairing(details)} description={details.title} />
+        <Column gap="none">
+          <SideName name={details.sideNames.a} />
+          <SideName name={details.sideNames.b} isOpponent />
+          <Text variant="small" color="textMuted">
+            {details.title}
+          </Text>
+        </Column>
       </Card>
       <ListCard inset>
         {bestSlot && (

@@ -12,7 +12,8 @@ import {
 } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
 import { getAt, getSetLabel, SIDES, type Side } from '../../rules';
-import { Column, Icon, Row, Text, Touchable } from '../kit';
+import { Column, Icon, Row, Touchable } from '../kit';
+import { SideName } from '../players/SideName';
 import { countVisibleSets, getWinner, selectWinner, updateSet, type ScoreForm } from './scoreForm';
 
 interface ScoreboardProps {
@@ -40,9 +41,7 @@ export function Scoreboard({ form, sideNames, onChange }: ScoreboardProps): Reac
               name={side === winner ? 'trophy' : 'ellipse-outline'}
               color={side === winner ? 'primary' : 'outline'}
             />
-            <Text weight="semibold" fill>
-              {sideNames[side]}
-            </Text>
+            <SideName name={sideNames[side]} />
           </Touchable>
           {range(countVisibleSets(form)).map((setIndex) => (
             <TextInput

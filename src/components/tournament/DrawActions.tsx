@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useOpenSheet } from '../../contexts/SheetContext';
 import type { Tournament } from '../../rules';
-import { ListCard, ListRow, Section } from '../kit';
+import { Button, ListCard, ListRow, Section } from '../kit';
 import { AddEntrySheet, canAddEntry } from './AddEntrySheet';
 import { useDrawEditing } from './useDrawEditing';
 
@@ -36,5 +36,20 @@ export function DrawActions({ tournament }: { tournament: Tournament }): ReactEl
         )}
       </ListCard>
     </Section>
+  );
+}
+
+export function DraftButtons({ tournament }: { tournament: Tournament }): ReactElement {
+  const { redraw, openSwap } = useDrawEditing(tournament);
+  return (
+    <>
+      <Button label="Redraw" variant="text" onPress={redraw} />
+      <Button
+        label="Swap"
+        accessibilityLabel="Swap two lines"
+        variant="text"
+        onPress={() => openSwap()}
+      />
+    </>
   );
 }

@@ -43,7 +43,8 @@ export function StandingsTab({ tournament }: { tournament: Tournament }): ReactE
         label={firstChampion.title}
         title={getEntryName(tournament, firstChampion.entryId)}
       />
-      {otherChampions.length > 0 && (
+      {/* A compass ranks everyone, so its standings already name each direction's winner. */}
+      {otherChampions.length > 0 && tournament.config.format !== 'compass' && (
         <ListCard>
           {otherChampions.map(({ title, entryId }) => (
             <ListRow

@@ -15,7 +15,7 @@ import { DayActionsTab } from '../schedule/DayActionsTab';
 import { DayEventScreen } from '../schedule/DayEventScreen';
 import { ScheduleTab } from '../schedule/ScheduleTab';
 import { useOpenMatch, type OpenMatch } from '../schedule/useOpenMatch';
-import { DrawActions } from './DrawActions';
+import { DraftButtons, DrawActions } from './DrawActions';
 import { EntriesTab } from './EntriesTab';
 import { StandingsTab } from './StandingsTab';
 import { TournamentScoreSheet } from './TournamentScoreSheet';
@@ -42,6 +42,7 @@ export function TournamentScreen({ tournament }: { tournament: Tournament }): Re
       event={tournament}
       subtitle={`${SPORT_LABELS[tournament.sport]} · ${TOURNAMENT_FORMATS[tournament.config.format].label}`}
       drawLabel="Draw"
+      draftActions={<DraftButtons tournament={tournament} />}
       buildSummary={buildSummary}
       tabs={{
         schedule: <ScheduleTab event={tournament} onEnterScore={openScore} />,

@@ -5,6 +5,7 @@ import {
   type DayTimes,
   type IsoDate,
   type ScheduledEvent,
+  type Timestamp,
 } from '../model';
 import { requeueMatches } from '../schedule';
 import { rescheduleEvent } from './eventFixtures';
@@ -33,12 +34,7 @@ export const editDetails: Command<ScheduledEvent, DayDetails> = (event, details,
   const error = getNameError(name) ?? getDayTimesError(details);
   if (error) return createRefusal('invalid_details', error);
 
-  // The times of moved matches belong to the old date.
-  const edited = requeueMatches(
-    { ...event, name, date, startTime, finishTime, avgMatchMin },
-    (match) => date !== event.date && match.scheduledAt !== undefined,
-    now,
-  );
+  const edited = { ...changeDate(event, date, now), name, startTime, finishTime, avgMatchMin };
   return rescheduleEvent(
     event,
     edited,
@@ -46,3 +42,9 @@ export const editDetails: Command<ScheduledEvent, DayDetails> = (event, details,
     now,
   );
 };
+
+/** A new date clears the moves, whose times belong to the old date. */
+export function changeDate(event: ScheduledEvent, date: IsoDate, now: Timestamp): ScheduledEvent {
+  if (date === event.date) return event;
+  return requeueMatches({ ...event, date }, (match) => match.scheduledAt !== undefined, now);
+}

@@ -1,18 +1,29 @@
-import { formatCount } from '../common';
+import { formatCount, formatDate, toIsoDate } from '../common';
 import { CORRECTION_WINDOW_HOURS, getEntryName, updateEntry } from '../events';
 import { createRefusal, type Command, type ScheduledEvent } from '../model';
-import { listEntryIds, requeueMatches } from '../schedule';
+import { getDayWindow, listEntryIds, requeueMatches } from '../schedule';
+import { changeDate } from './editDetails';
 import { listFixtures, rescheduleEvent } from './eventFixtures';
 
 /** Makes a draft live and fills the courts. */
 export const startPlay: Command<ScheduledEvent, undefined> = (event, _input, { now }) => {
   if (event.status !== 'draft') return createRefusal('already_live', 'Play has already started.');
-  return rescheduleEvent(
+  const { start, finish } = getDayWindow(event);
+  const date = now >= start && now < finish ? event.date : toIsoDate(now);
+  const edited: ScheduledEvent = { ...changeDate(event, date, now), status: 'live' };
+  const change = rescheduleEvent(
     event,
-    { ...event, status: 'live' },
+    edited,
     { type: 'start_play', description: 'Started play' },
     now,
   );
+  if (date === event.date) return change;
+
+  const message = `This event is planned for ${formatDate(event.date)}. Starting now moves it to today.`;
+  return {
+    ...change,
+    warning: { title: 'Start play today?', message, confirmLabel: 'Start today' },
+  };
 };
 
 /** Finishes the event, which starts the correction window. */

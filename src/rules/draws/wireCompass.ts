@@ -1,3 +1,4 @@
+import { getAt, getById } from '../common';
 import { appendBracket, type MatchNode, type Source } from './wiring';
 
 /** Where the losers of each of a direction's rounds go. The losers of a final go nowhere. */
@@ -8,25 +9,21 @@ const LOSER_DIRECTIONS: Record<string, string[]> = {
   South: ['South-east'],
 };
 
-/** Appends the bracket `name` and, recursively, the brackets that its losers feed. */
-export function appendCompass(
-  nodes: MatchNode[],
-  lines: Source[],
-  name = 'East',
-  winnerPosition = 1,
-): void {
-  const rounds = appendBracket(
-    nodes,
-    { id: name.toLowerCase(), name, kind: 'direction', winnerPosition },
-    lines,
-  );
-  rounds.slice(0, -1).forEach((round, roundIndex) => {
-    const losers = round.map((node): Source => ({ kind: 'loser', node }));
-    appendCompass(
+export function appendCompass(nodes: MatchNode[], eastLines: Source[]): void {
+  const queue = [{ name: 'East', lines: eastLines, winnerPosition: 1 }];
+  // The loop also visits the directions that it appends.
+  for (const { name, lines, winnerPosition } of queue) {
+    const rounds = appendBracket(
       nodes,
-      losers,
-      LOSER_DIRECTIONS[name]?.[roundIndex],
-      winnerPosition + round.length,
+      { id: name.toLowerCase(), name, kind: 'direction', winnerPosition },
+      lines,
     );
-  });
+    rounds.slice(0, -1).forEach((round, roundIndex) => {
+      queue.push({
+        name: getAt(getById(LOSER_DIRECTIONS, name), roundIndex),
+        lines: round.map((node) => ({ kind: 'loser', node })),
+        winnerPosition: winnerPosition + round.length,
+      });
+    });
+  }
 }

@@ -3,6 +3,8 @@ import { omit } from 'es-toolkit';
 import { compareNames, getById, indexById } from '../common';
 import type { Entry, EventBase, Player } from '../model';
 
+export const PARTNER_SEPARATOR = ' / ';
+
 type EntryIndex = Pick<EventBase, 'entries' | 'players'>;
 
 export interface EntryInput {
@@ -51,7 +53,7 @@ export function getEntryPlayers(event: EntryIndex, entryId: string): Player[] {
 
 /** "Ann Reid", or "Ann Reid / Bea Shah" for a pair. */
 export function formatPlayerNames(players: Player[]): string {
-  return players.map((player) => player.name).join(' / ');
+  return players.map((player) => player.name).join(PARTNER_SEPARATOR);
 }
 
 export function getEntryName(event: EntryIndex, entryId: string): string {
