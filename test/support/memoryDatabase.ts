@@ -9,7 +9,7 @@ import { START_TIME } from './time';
 export async function openMemoryConnection(fileBytes?) {
   const { Database } = await initSqlJs();
   const sqlite = new Database(fileBytes);
-  return addWriteFailures({
+  const connection = addWriteFailures({
     async queryRows(sql, parameters) {
       const statement = sqlite.prepare(sql, parameters);
       const rows = [];
@@ -24,11 +24,15 @@ export async function openMemoryConnection(fileBytes?) {
       sqlite.exec(sql);
     },
   });
+  return { ...connection, exportFileBytes: () => sqlite.export() };
 }
 
-/** Opens an empty club. Set `clock.now` to move the time. `reopenClub` simulates a restart. */
-export async function openTestClub(seed = 1) {
-  const connection = await openMemoryConnection();
+/**
+ * Opens a club, empty or from the database file `fileBytes`. Set `clock.now` to move the time.
+ * `reopenClub` simulates a restart.
+ */
+export async function openTestClub(seed = 1, fileBytes?) {
+  const connection = await openMemoryConnection(fileBytes);
   const clock = { now: START_TIME };
   const reopenClub = () => openClub(connection, () => clock.now, createRandom(seed));
   return { club: await reopenClub(), connection, clock, reopenClub };

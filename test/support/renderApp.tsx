@@ -6,8 +6,8 @@ import { NativePager } from '../../src/device/NativePager';
 import { openTestClub, storeEvent } from './memoryDatabase';
 import { createFileRecorder, createPrintRecorder, createShareRecorder } from './recorders';
 
-/** Renders the whole app on an in-memory database, opened on `event` if one is given. */
-export async function renderApp({ event, players = [], url = '/', services = {} } = {}) {
+/** Renders the whole app on an in-memory database, opened on `url`, or else on `event`. */
+export async function renderApp({ event, players = [], url, services = {} } = {}) {
   const testClub = await openTestClub();
   await AsyncStorage.clear();
   await testClub.club.roster.savePlayers(players);
@@ -26,7 +26,7 @@ export async function renderApp({ event, players = [], url = '/', services = {} 
     ...services,
   };
   renderRouter('./app', {
-    initialUrl: event ? `/events/${event.id}` : url,
+    initialUrl: url ?? (event ? `/events/${event.id}` : '/'),
     wrapper: ({ children }) => <ServicesContext value={allServices}>{children}</ServicesContext>,
   });
   await flushUpdates();
@@ -46,5 +46,18 @@ export async function flushUpdates() {
 
 export async function pressElement(role, name) {
   fireEvent.press(screen.getByRole(role, { name }));
+  await flushUpdates();
+}
+
+/** Presses twice before anything asynchronous can finish. */
+export async function doublePressElement(role, name) {
+  const element = screen.getByRole(role, { name });
+  fireEvent.press(element);
+  fireEvent.press(element);
+  await flushUpdates();
+}
+
+export async function typeText(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
   await flushUpdates();
 }

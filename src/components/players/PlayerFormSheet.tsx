@@ -67,6 +67,7 @@ export function PlayerFormSheet({
     level: level.error,
     rating: rating.error,
   };
+  const hasUnsavedChanges = !isEqual(form, savedForm);
   const shownErrors = isSubmitted ? errors : undefined;
 
   // The button and the keyboard's return key share one guard against a double submission.
@@ -92,7 +93,7 @@ export function PlayerFormSheet({
   return (
     <Sheet
       title={player ? 'Edit player' : 'New player'}
-      hasUnsavedChanges={!isEqual(form, savedForm)}
+      hasUnsavedChanges={hasUnsavedChanges}
       footer={<Button label={player ? 'Save' : 'Add player'} onPress={submitForm} />}
     >
       {addedName !== undefined && (
@@ -144,7 +145,7 @@ export function PlayerFormSheet({
           error={shownErrors?.rating}
         />
       </Row>
-      {player && <RemovePlayerButton player={player} onDone={close} />}
+      {player && <RemovePlayerButton player={player} disabled={hasUnsavedChanges} onDone={close} />}
     </Sheet>
   );
 }

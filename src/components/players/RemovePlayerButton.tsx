@@ -8,11 +8,16 @@ import { Button } from '../kit';
 
 interface RemovePlayerButtonProps {
   player: Player;
+  disabled: boolean;
   onDone: () => void;
 }
 
 /** Deletes a player, archives one who is in an event, or restores one who is archived. */
-export function RemovePlayerButton({ player, onDone }: RemovePlayerButtonProps): ReactElement {
+export function RemovePlayerButton({
+  player,
+  disabled,
+  onDone,
+}: RemovePlayerButtonProps): ReactElement {
   const { roster } = useClub();
   const saveWrite = useSave();
   const requestConfirmation = useConfirmation();
@@ -33,6 +38,7 @@ export function RemovePlayerButton({ player, onDone }: RemovePlayerButtonProps):
       label="Restore to the roster"
       variant="secondary"
       icon="arrow-undo-outline"
+      disabled={disabled}
       onPress={() => setArchived(false)}
     />
   ) : (
@@ -41,6 +47,7 @@ export function RemovePlayerButton({ player, onDone }: RemovePlayerButtonProps):
       variant="text"
       icon="trash-outline"
       destructive
+      disabled={disabled}
       onPress={removePlayer}
     />
   );

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+
+import { Button, Card, Notice, Section, Text } from '../kit';
+import { useRestore } from './useRestore';
+
+export function RestoreSection(): ReactElement {
+  const { error, restoreFromFile } = useRestore();
+  return (
+    <Section title="Restore" icon="download-outline">
+      <Card>
+        <Text variant="small" color="textMuted">
+          Move to a new phone, or go back to an earlier day. You see what a backup holds before it
+          replaces anything.
+        </Text>
+        {error !== undefined && (
+          <Notice tone="danger" title="Nothing was changed" message={error} />
+        )}
+        <Button
+          label="Restore from a backup"
+          variant="secondary"
+          icon="folder-open-outline"
+          showsProgress
+          onPress={restoreFromFile}
+        />
+      </Card>
+    </Section>
+  );
+}
