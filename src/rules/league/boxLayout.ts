@@ -7,7 +7,9 @@ import type { Box, BoxPosition, LeagueConfig, LeagueStructure } from '../model';
 export const MIN_BOX_SIZE = 4;
 export const MAX_BOX_SIZE = 8;
 
-export type BoxLayout = Pick<LeagueConfig, 'structure' | 'boxSize'>;
+const BOX_NAME_PREFIX = 'Box ';
+
+type BoxLayout = Pick<LeagueConfig, 'structure' | 'boxSize'>;
 
 export interface FilledPosition extends BoxPosition {
   entryIds: string[];
@@ -59,7 +61,7 @@ export function listBoxPositions(structure: LeagueStructure, boxCount: number): 
 }
 
 /** Groups `boxes`, which are sorted by level, into one array per level. */
-export function groupByLevel<Item extends BoxPosition>(boxes: Item[]): Item[][] {
+function groupByLevel<Item extends BoxPosition>(boxes: Item[]): Item[][] {
   return range(1, (boxes.at(-1)?.level ?? 0) + 1).map((level) =>
     boxes.filter((box) => box.level === level),
   );
@@ -96,9 +98,14 @@ export function createBoxes(periodId: string, positions: FilledPosition[]): Box[
       const letter =
         levelPositions.length > 1 ? String.fromCharCode('A'.charCodeAt(0) + index) : '';
       const id = `${periodId}-L${level}-${slot}`;
-      return { id, periodId, level, slot, name: `Box ${level}${letter}`, entryIds };
+      return { id, periodId, level, slot, name: `${BOX_NAME_PREFIX}${level}${letter}`, entryIds };
     }),
   );
+}
+
+/** "2A" for Box 2A. */
+export function getShortBoxName(box: Box): string {
+  return box.name.slice(BOX_NAME_PREFIX.length);
 }
 
 /** The smallest of `boxes` at the level of `lastPosition`, or at the bottom if there is no such level. */

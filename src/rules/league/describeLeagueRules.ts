@@ -2,7 +2,7 @@ import { compact } from 'es-toolkit';
 
 import { formatCount, formatList } from '../common';
 import type { League } from '../model';
-import { getScoreUnits, MATCH_FORMATS } from '../scoring';
+import { getMatchMinutes, getScoreUnits, MATCH_FORMATS } from '../scoring';
 
 /** The league's rules, one sentence each. */
 export function describeLeagueRules({ config, sport }: League): string[] {
@@ -18,7 +18,8 @@ export function describeLeagueRules({ config, sport }: League): string[] {
     points.perGame > 0 && `${points.perGame} each for ${units.games} won`,
   ]);
   return compact([
-    `Match format: ${MATCH_FORMATS[matchFormat].label}${isTimed && timedMin ? `, ${timedMin} minutes` : ''}.`,
+    MATCH_FORMATS[matchFormat].description,
+    isTimed && `A match lasts ${formatCount(getMatchMinutes(matchFormat, timedMin), 'minute')}.`,
     `Points: ${formatList(pointsPhrases)}.`,
     `Ties go to head-to-head, then ${units.sets} %, then ${units.games} %, then starting order.`,
     `After each period, ${moveCount} up and ${moveCount} down between neighbouring boxes.`,

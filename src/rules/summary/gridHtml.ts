@@ -6,6 +6,7 @@ export const GRID_CSS = `
   .grid th, .grid td { padding: 1mm; border: 0.6pt solid #000; font-size: 8.5pt; text-align: center; overflow-wrap: anywhere; }
   .grid tbody tr { height: 11mm; }
   .grid .name { width: 46mm; font-size: 9.5pt; text-align: left; }
+  .grid .set { white-space: nowrap; }
   .grid .points { width: 11mm; }
   .grid .self { background: #d9e3dd; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
 `;
@@ -18,11 +19,16 @@ export interface GridRow {
   points: string;
 }
 
+/** Lets a score wrap between its sets, and not within one. */
+function buildScoreHtml(score: string): Html[] {
+  return score.split(' ').map((setText) => html`<span class="set">${setText}</span> `);
+}
+
 /** A round-robin grid, with blank cells for writing in the scores still to come. */
 export function buildGridHtml(caption: string, rows: GridRow[]): Html {
   const bodyRows = rows.map(({ name, scores, points }, rowIndex) => {
     const cells = scores.map((score, index) =>
-      index === rowIndex ? html`<td class="self"></td>` : html`<td>${score}</td>`,
+      index === rowIndex ? html`<td class="self"></td>` : html`<td>${buildScoreHtml(score)}</td>`,
     );
     return html`<tr>
       <th class="name">${rowIndex + 1}. <bdi>${name}</bdi></th>

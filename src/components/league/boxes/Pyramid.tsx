@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { MAX_BAR_FONT_SCALE, RADII, SPACING } from '../../../constants/theme';
+import { MAX_BAR_FONT_SCALE, MIN_TOUCH_SIZE, RADII, SPACING } from '../../../constants/theme';
 import { createStylesHook } from '../../../hooks/useTheme';
 import {
   formatCount,
@@ -10,6 +10,7 @@ import {
   getAt,
   getEntryName,
   getFixtureProgress,
+  getShortBoxName,
   listChildTables,
   type Box,
   type BoxTable,
@@ -18,7 +19,9 @@ import {
 import { Card, Text, Touchable } from '../../kit';
 import { getNameLines } from './nameLines';
 
-const MIN_NODE_WIDTH = 76;
+const NAMED_NODE_WIDTH = 76;
+/** This many named nodes fit side by side on the narrowest phone. */
+const NARROW_LEAF_COUNT = 4;
 const CONNECTOR_WIDTH = 2;
 
 interface PyramidProps {
@@ -29,6 +32,8 @@ interface PyramidProps {
 
 interface NodeProps extends PyramidProps {
   table: BoxTable;
+  /** Leaves out the leader's name, so that a wide pyramid keeps its shape. */
+  isCompact: boolean;
 }
 
 /** Draws the boxes as a tree. One that is wider than the screen scrolls, starting at its centre. */
@@ -37,7 +42,10 @@ export function Pyramid(props: PyramidProps): ReactElement {
   const scrollView = useRef<ScrollView>(null);
   const [viewportWidth, setViewportWidth] = useState(0);
   const topTable = getAt(props.tables, 0);
-  const minWidth = countLeaves(props.tables, topTable) * MIN_NODE_WIDTH + 2 * SPACING.sm;
+  const leafCount = countLeaves(props.tables, topTable);
+  const isCompact = leafCount > Math.max(NARROW_LEAF_COUNT, viewportWidth / NAMED_NODE_WIDTH);
+  const minWidth =
+    leafCount * (isCompact ? MIN_TOUCH_SIZE + SPACING.xs : NAMED_NODE_WIDTH) + 2 * SPACING.sm;
   const width = Math.max(minWidth, viewportWidth);
 
   useEffect(() => {
@@ -52,10 +60,10 @@ export function Pyramid(props: PyramidProps): ReactElement {
         onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
       >
         <View style={[styles.tree, { width }]}>
-          <Subtree {...props} table={topTable} />
+          <Subtree {...props} table={topTable} isCompact={isCompact} />
         </View>
       </ScrollView>
-      {getFixtureProgress(props.tables).playedCount > 0 && (
+      {!isCompact && getFixtureProgress(props.tables).playedCount > 0 && (
         <Text variant="caption" color="textMuted" centered style={styles.caption}>
           Each box shows who is top of it.
         </Text>
@@ -95,7 +103,7 @@ function Subtree(props: NodeProps): ReactElement {
   );
 }
 
-function BoxNode({ league, table, onPressBox }: NodeProps): ReactElement {
+function BoxNode({ league, table, isCompact, onPressBox }: NodeProps): ReactElement {
   const styles = useStyles();
   const { box, rows } = table;
   const { playedCount, totalCount } = getFixtureProgress([table]);
@@ -114,16 +122,17 @@ function BoxNode({ league, table, onPressBox }: NodeProps): ReactElement {
         aria-label={`${box.name} in the pyramid${leaderId ? `, led by ${getEntryName(league, leaderId)}` : ''}`}
         disabled={!onPressBox}
         onPress={() => onPressBox?.(box)}
-        style={[styles.node, isTop && styles.topNode]}
+        style={[styles.node, isCompact && styles.compactNode, isTop && styles.topNode]}
       >
         <Text {...textProps} variant="small" weight="bold" color={isTop ? 'onPrimary' : 'primary'}>
-          {box.name}
+          {isCompact ? getShortBoxName(box) : box.name}
         </Text>
-        {lines.map((line, index) => (
-          <Text key={index} {...textProps} variant="caption" color={isTop ? 'onPrimary' : 'text'}>
-            {line}
-          </Text>
-        ))}
+        {!isCompact &&
+          lines.map((line, index) => (
+            <Text key={index} {...textProps} variant="caption" color={isTop ? 'onPrimary' : 'text'}>
+              {line}
+            </Text>
+          ))}
       </Touchable>
     </View>
   );
@@ -133,15 +142,18 @@ const useStyles = createStylesHook((palette) => ({
   tree: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.md },
   caption: { paddingBottom: 12 },
   children: { flexDirection: 'row' },
-  nodeSlot: { alignItems: 'center', paddingHorizontal: 2 },
+  nodeSlot: { alignItems: 'center', paddingHorizontal: SPACING.xs / 2 },
   node: {
     width: '100%',
     maxWidth: 148,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
     paddingHorizontal: SPACING.xs,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.md,
     backgroundColor: palette.primaryTint,
   },
+  compactNode: { maxWidth: MIN_TOUCH_SIZE },
   topNode: { backgroundColor: palette.primary },
   verticalConnector: {
     alignSelf: 'center',

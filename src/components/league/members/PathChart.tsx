@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { View, type ViewStyle } from 'react-native';
 
 import { createStylesHook } from '../../../hooks/useTheme';
-import { getAt, toTimestamp, type PathStep } from '../../../rules';
+import { getAt, getShortBoxName, toTimestamp, type PathStep } from '../../../rules';
 import { Card, Text } from '../../kit';
 
 const MAX_POINT_COUNT = 7;
@@ -56,7 +56,7 @@ export function PathChart({ steps }: { steps: PathStep[] }): ReactElement | null
             style={[styles.marker, { left: x - MARKER_SIZE / 2, top: y - MARKER_SIZE / 2 }]}
           >
             <Text variant="small" weight="bold" color="onPrimary" allowFontScaling={false}>
-              {box.name.replace('Box ', '')}
+              {getShortBoxName(box)}
             </Text>
           </View>
         ))}

@@ -24,17 +24,11 @@ export function ReviewBoard({
   const viewportRef = useRef<View>(null);
   const scrollViewRef = useRef<ScrollView>(null);
   const { boxes } = changeover;
-
-  function dropEntry(entryId: string, boxId: string): void {
-    const isSameBox = boxes.some((box) => box.id === boxId && box.entryIds.includes(entryId));
-    if (!isSameBox) void runCommand(moveInReview, { entryId, boxId });
-  }
-
   const { draggedId, targetBoxId, pointerOffset, handlers, registerBox, setScrollOffset } =
     useBoxDrag({
       viewportRef,
       scrollViewRef,
-      onDrop: dropEntry,
+      onDrop: (entryId, boxId) => runCommand(moveInReview, { entryId, boxId }),
     });
 
   return (

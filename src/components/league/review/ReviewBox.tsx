@@ -56,6 +56,7 @@ export function ReviewBox({
           key={entryId}
           league={league}
           entryId={entryId}
+          boxId={box.id}
           move={changeover.moves.find((move) => move.entryId === entryId)}
           isDragged={entryId === draggedId}
           dragHandlers={dragHandlers}

@@ -18,31 +18,29 @@ import { MOVE_STYLES } from '../moveStyles';
 import { ReviewEntrySheet } from './ReviewEntrySheet';
 import type { DragHandlers } from './useBoxDrag';
 
-interface ReviewRowProps {
-  league: League;
+interface DragHandleProps {
   entryId: string;
+  boxId: string;
+  dragHandlers: DragHandlers;
+}
+
+interface ReviewRowProps extends DragHandleProps {
+  league: League;
   /** Absent for an entry that stays in its box as expected. */
   move: ProposedMove | undefined;
   isDragged: boolean;
-  dragHandlers: DragHandlers;
 }
 
 export function ReviewRow({
   league,
   entryId,
+  boxId,
   move,
   isDragged,
   dragHandlers,
 }: ReviewRowProps): ReactElement {
   const styles = useStyles();
   const openSheet = useOpenSheet();
-  // With no minimum distance, the handle takes the touch before the scroll view can.
-  const dragGesture = Gesture.Pan()
-    .runOnJS(true)
-    .minDistance(0)
-    .onStart(({ absoluteY }) => dragHandlers.startDrag(entryId, absoluteY))
-    .onUpdate(({ absoluteY }) => dragHandlers.updateDrag(absoluteY))
-    .onEnd((_event, isSuccess) => dragHandlers.endDrag(isSuccess));
   const strength =
     league.status === 'draft' ? describeStrength(getEntryPlayers(league, entryId)) : undefined;
 
@@ -65,12 +63,26 @@ export function ReviewRow({
           description={move ? `${MOVE_LABELS[move.kind]} · ${move.reason}` : strength}
         />
       </Touchable>
-      <GestureDetector gesture={dragGesture}>
-        <View testID="drag-handle" aria-hidden collapsable={false} style={styles.handle}>
-          <Icon name="reorder-three" size={24} color="outline" />
-        </View>
-      </GestureDetector>
+      <DragHandle entryId={entryId} boxId={boxId} dragHandlers={dragHandlers} />
     </View>
+  );
+}
+
+function DragHandle({ entryId, boxId, dragHandlers }: DragHandleProps): ReactElement {
+  const styles = useStyles();
+  // With no minimum distance, the handle takes the touch before the scroll view can.
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(0)
+    .onStart(({ absoluteY }) => dragHandlers.startDrag(entryId, boxId, absoluteY))
+    .onUpdate(({ absoluteY }) => dragHandlers.updateDrag(absoluteY))
+    .onEnd((_event, isSuccess) => dragHandlers.endDrag(isSuccess));
+  return (
+    <GestureDetector gesture={dragGesture}>
+      <View testID="drag-handle" aria-hidden collapsable={false} style={styles.handle}>
+        <Icon name="reorder-three" size={24} color="outline" />
+      </View>
+    </GestureDetector>
   );
 }
 

@@ -77,7 +77,7 @@ export function ReviewSummary({ league, changeover }: ReviewProps): ReactElement
           onChange={(date) => runCommand(setNextPeriodEnd, { end: date })}
         />
       </Card>
-      {exchangeNotes.length > 0 && <Notice tone="warning" message={exchangeNotes.join('\n')} />}
+      {exchangeNotes.length > 0 && <Notice tone="warning" message={exchangeNotes.join('\n\n')} />}
       <ListCard>
         <ListRow
           icon="person-add-outline"

@@ -15,7 +15,7 @@ interface Bounds {
 }
 
 export interface DragHandlers {
-  startDrag: (entryId: string, pointerY: number) => void;
+  startDrag: (entryId: string, sourceBoxId: string, pointerY: number) => void;
   updateDrag: (pointerY: number) => void;
   /** `isDropped` is false if the system cancelled the gesture. */
   endDrag: (isDropped: boolean) => void;
@@ -25,6 +25,7 @@ interface BoxDragOptions {
   /** The view that the scroll view fills. */
   viewportRef: RefObject<View | null>;
   scrollViewRef: RefObject<ScrollView | null>;
+  /** Called when an entry is dropped on a box other than its own. */
   onDrop: (entryId: string, boxId: string) => void;
 }
 
@@ -38,8 +39,9 @@ interface BoxDrag {
   setScrollOffset: (offset: number) => void;
 }
 
-interface DragSession {
+interface DragState {
   entryId: string;
+  sourceBoxId: string;
   startY: number;
   pointerY: number;
   viewport?: Bounds;
@@ -53,7 +55,7 @@ export function useBoxDrag({ viewportRef, scrollViewRef, onDrop }: BoxDragOption
   const [pointerOffset] = useState(() => new Animated.Value(0));
   const boxViews = useRef(new Map<string, View>());
   const scrollOffset = useRef(0);
-  const session = useRef<DragSession>(undefined);
+  const drag = useRef<DragState>(undefined);
 
   function registerBox(boxId: string, view: View | null): void {
     if (view) boxViews.current.set(boxId, view);
@@ -62,19 +64,19 @@ export function useBoxDrag({ viewportRef, scrollViewRef, onDrop }: BoxDragOption
 
   function setScrollOffset(offset: number): void {
     scrollOffset.current = offset;
-    if (session.current) setTargetBoxId(findTargetBoxId(session.current, offset));
+    if (drag.current) setTargetBoxId(findTargetBoxId(drag.current, offset));
   }
 
   function updateDrag(pointerY: number): void {
-    if (!session.current) return;
-    session.current.pointerY = pointerY;
-    if (session.current.viewport) pointerOffset.setValue(pointerY - session.current.viewport.top);
-    setTargetBoxId(findTargetBoxId(session.current, scrollOffset.current));
+    if (!drag.current) return;
+    drag.current.pointerY = pointerY;
+    if (drag.current.viewport) pointerOffset.setValue(pointerY - drag.current.viewport.top);
+    setTargetBoxId(findTargetBoxId(drag.current, scrollOffset.current));
   }
 
-  function startDrag(entryId: string, pointerY: number): void {
-    const started: DragSession = { entryId, startY: pointerY, pointerY, boxes: [] };
-    session.current = started;
+  function startDrag(entryId: string, sourceBoxId: string, pointerY: number): void {
+    const started: DragState = { entryId, sourceBoxId, startY: pointerY, pointerY, boxes: [] };
+    drag.current = started;
     for (const [id, view] of boxViews.current) {
       measureBounds(view, scrollOffset.current, (bounds) => started.boxes.push({ id, ...bounds }));
     }
@@ -83,33 +85,42 @@ export function useBoxDrag({ viewportRef, scrollViewRef, onDrop }: BoxDragOption
       updateDrag(started.pointerY);
     });
     setDraggedId(entryId);
+    setTargetBoxId(sourceBoxId);
   }
 
   function endDrag(isDropped: boolean): void {
-    const ended = session.current;
-    session.current = undefined;
+    const ended = drag.current;
+    drag.current = undefined;
     setDraggedId(undefined);
     setTargetBoxId(undefined);
-    const boxId = ended && findTargetBoxId(ended, scrollOffset.current);
-    if (isDropped && ended && boxId !== undefined) onDrop(ended.entryId, boxId);
+    if (!isDropped || !ended) return;
+    const boxId = findTargetBoxId(ended, scrollOffset.current);
+    if (boxId !== ended.sourceBoxId) onDrop(ended.entryId, boxId);
   }
 
   useEffect(() => {
     if (draggedId === undefined) return undefined;
-    let previousTime: number | undefined;
-    let frameId = requestAnimationFrame(function scrollNearEdge(time) {
-      const distance = getScrollSpeed(session.current) * (time - (previousTime ?? time));
-      previousTime = time;
-      if (distance !== 0) {
-        scrollViewRef.current?.scrollTo({ y: scrollOffset.current + distance, animated: false });
-      }
-      frameId = requestAnimationFrame(scrollNearEdge);
+    return runEachFrame((elapsedMs) => {
+      const distance = getScrollSpeed(drag.current) * elapsedMs;
+      if (distance === 0) return;
+      scrollViewRef.current?.scrollTo({ y: scrollOffset.current + distance, animated: false });
     });
-    return () => cancelAnimationFrame(frameId);
   }, [draggedId, scrollViewRef]);
 
   const handlers = { startDrag, updateDrag, endDrag };
   return { draggedId, targetBoxId, pointerOffset, handlers, registerBox, setScrollOffset };
+}
+
+/** Calls `onFrame` on every animation frame until the returned function is called. */
+function runEachFrame(onFrame: (elapsedMs: number) => void): () => void {
+  let previousTime: number | undefined;
+  let frameId = requestAnimationFrame(handleFrame);
+  function handleFrame(time: number): void {
+    onFrame(time - (previousTime ?? time));
+    previousTime = time;
+    frameId = requestAnimationFrame(handleFrame);
+  }
+  return () => cancelAnimationFrame(frameId);
 }
 
 function measureBounds(
@@ -122,19 +133,19 @@ function measureBounds(
   );
 }
 
-/** The box under the pointer, or else the nearest one. */
+/** The box under the pointer, or else the nearest one. The source box until boxes are measured. */
 function findTargetBoxId(
-  { pointerY, boxes }: DragSession,
+  { sourceBoxId, pointerY, boxes }: DragState,
   scrollOffset: number,
-): string | undefined {
+): string {
   const y = pointerY + scrollOffset;
-  return minBy(boxes, ({ top, bottom }) => Math.abs(y - clamp(y, top, bottom)))?.id;
+  return minBy(boxes, ({ top, bottom }) => Math.abs(y - clamp(y, top, bottom)))?.id ?? sourceBoxId;
 }
 
 /** Points per millisecond, negative towards the top. It grows as the pointer nears an edge. */
-function getScrollSpeed(session: DragSession | undefined): number {
-  if (!session?.viewport || Math.abs(session.pointerY - session.startY) < TAP_TOLERANCE) return 0;
-  const { pointerY, viewport } = session;
+function getScrollSpeed(drag: DragState | undefined): number {
+  if (!drag?.viewport || Math.abs(drag.pointerY - drag.startY) < TAP_TOLERANCE) return 0;
+  const { pointerY, viewport } = drag;
   const topDepth = Math.max(0, viewport.top + SCROLL_EDGE_HEIGHT - pointerY);
   const bottomDepth = Math.max(0, pointerY - (viewport.bottom - SCROLL_EDGE_HEIGHT));
   return clamp((bottomDepth - topDepth) / SCROLL_EDGE_HEIGHT, -1, 1) * MAX_SCROLL_POINTS_PER_MS;

@@ -11,7 +11,7 @@ const STRUCTURE_DETAILS: Record<LeagueStructure, { icon: IconName; description: 
   boxes: { icon: 'reorder-four', description: 'One ladder, each box above the next' },
   pyramid: {
     icon: 'triangle-outline',
-    description: 'Levels of 1, 2, 4 boxes, so the top is nearer',
+    description: 'Each level has twice the boxes of the one above',
   },
 };
 
