@@ -12,7 +12,7 @@ export async function openMemoryConnection(fileBytes?) {
   const connection = addWriteFailures({
     async queryRows(sql, parameters) {
       const statement = sqlite.prepare(sql, parameters);
-      const rows = [];
+      const rows: any[] = [];
       while (statement.step()) rows.push(statement.getAsObject());
       statement.free();
       return rows;

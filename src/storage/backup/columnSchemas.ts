@@ -4,11 +4,14 @@ import { z } from 'zod';
 const MAX_TEXT_LENGTH = 1000;
 
 // Records are indexed by id in plain objects, where an id such as "constructor" is already a key.
-export const id = z
+export const matchId = z
   .string()
-  .min(1)
-  .max(MAX_TEXT_LENGTH)
+  .regex(/^[\w:-]{1,200}$/)
   .refine((value) => !(value in Object.prototype));
+
+/** A colon separates the parts of a league match's id, so no other id may contain one. */
+export const id = matchId.refine((value) => !value.includes(':'));
+
 export const text = z.string().max(MAX_TEXT_LENGTH);
 export const flag = z.literal([0, 1]).transform(Boolean);
 export const isoDate = z.iso.date();

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { createRefusal, type Refusal, type Timestamp } from '../../rules';
 import type { SqlValue } from '../database';
 import { parseJson, timestamp } from './columnSchemas';
-import { findInconsistency } from './findInconsistency';
+import { findInconsistency } from './consistency/findInconsistency';
 import { ROW_SCHEMAS, TABLE_NAMES, type BackupRecords, type TableName } from './rowSchemas';
 import { TABLE_LABELS } from './tableLabels';
 import { BACKUP_FORMAT, BACKUP_VERSION } from './writeBackup';

@@ -25,6 +25,7 @@ import {
   isoDate,
   json,
   keyOf,
+  matchId,
   nullable,
   text,
   timestamp,
@@ -32,7 +33,7 @@ import {
 
 const count = integerBetween(0, 9999);
 const positiveCount = integerBetween(1, 9999);
-const idList = z.array(id).max(9999);
+const idList = z.array(id).max(999);
 const sideIds = z.array(id).max(2);
 const matchFormat = keyOf(MATCH_FORMATS);
 const points = z.number().min(-9999).max(9999);
@@ -51,7 +52,7 @@ export const ROW_SCHEMAS = {
   }),
   events: z.object({
     // The id is a route segment beside /events/new.
-    id: id.regex(/^(?!new$)[\w-]+$/),
+    id: id.refine((value) => value !== 'new'),
     kind: keyOf(KIND_LABELS),
     sport: keyOf(SPORT_LABELS),
     name: text,
@@ -78,7 +79,7 @@ export const ROW_SCHEMAS = {
   }),
   matches: z.object({
     eventId: id,
-    id,
+    id: matchId,
     round: count,
     entryAIds: json(sideIds),
     entryBIds: json(sideIds),

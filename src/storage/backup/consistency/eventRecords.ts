@@ -1,6 +1,6 @@
 import { isNil } from 'es-toolkit';
 
-import type { BackupRecords } from './rowSchemas';
+import type { BackupRecords } from '../rowSchemas';
 
 /** The rows that one event has in each table. */
 export type EventRecords = Omit<BackupRecords, 'players' | 'events'>;

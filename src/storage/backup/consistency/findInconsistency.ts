@@ -1,15 +1,13 @@
 // Checks what no single row shows: keys, references, and the tables that each kind of event needs.
 import { groupBy, mapValues, omit } from 'es-toolkit';
 
-import { listEntryIds, type EventKind, type Match } from '../../rules';
-import {
-  findLeagueInconsistency,
-  findSocialInconsistency,
-  findTournamentInconsistency,
-} from './eventChecks';
+import { listEntryIds, type EventKind, type Match } from '../../../rules';
+import { TABLE_NAMES, type BackupRecords } from '../rowSchemas';
+import { TABLE_LABELS } from '../tableLabels';
 import { hasAllIds, hasDuplicates, type EventRecords, type EventTableName } from './eventRecords';
-import { TABLE_NAMES, type BackupRecords } from './rowSchemas';
-import { TABLE_LABELS } from './tableLabels';
+import { findLeagueInconsistency } from './league';
+import { findSocialInconsistency } from './social';
+import { findTournamentInconsistency } from './tournament';
 
 type EventRow = BackupRecords['events'][number];
 
