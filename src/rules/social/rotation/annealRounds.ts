@@ -11,16 +11,15 @@ import {
 } from './meetings';
 
 /** The search ends at the first of these two limits. A sweep visits every slot of every round. */
-const MAX_SWEEP_COUNT = 160;
-const MAX_STEP_COUNT = 400_000;
+const MAX_SWEEP_COUNT = 200;
+const MAX_STEP_COUNT = 500_000;
 
-const START_TEMPERATURE = 0.42;
-const END_TEMPERATURE = 0.22;
+const START_TEMPERATURE = 0.48;
+const END_TEMPERATURE = 0.29;
 
-export interface SearchOptions {
-  /** Players are swapped only between slots that are congruent modulo `poolCount`. */
-  poolCount: number;
-  random: Random;
+export interface SearchResult {
+  rounds: Slots[];
+  cost: number;
 }
 
 /**
@@ -30,8 +29,8 @@ export interface SearchOptions {
 export function annealRounds(
   initialRounds: Slots[],
   history: Meetings,
-  options: SearchOptions,
-): Slots[] {
+  random: Random,
+): SearchResult {
   const rounds = copyRows(initialRounds);
   const meetings = {
     pairs: copyRows(history.pairs),
@@ -54,14 +53,14 @@ export function annealRounds(
       countRound(meetings, slots, -1);
       for (let slot = 0; slot < slots.length; slot++) {
         const hasRepeat = getSlotCost(meetings, slots, slot) > 0;
-        if (hasRepeat) cost += moveSlot(meetings, slots, slot, temperature, options);
+        if (hasRepeat) cost += moveSlot(meetings, slots, slot, temperature, random);
         stepCount += hasRepeat ? slots.length : 1;
       }
       countRound(meetings, slots, 1);
       if (cost < best.cost) best = { rounds: copyRows(rounds), cost };
     }
   }
-  return best.rounds;
+  return best;
 }
 
 /**
@@ -73,7 +72,7 @@ function moveSlot(
   slots: Slots,
   slot: number,
   temperature: number,
-  { poolCount, random }: SearchOptions,
+  random: Random,
 ): number {
   const { pairs, opponents } = meetings;
   const slotCount = slots.length;
@@ -83,18 +82,18 @@ function moveSlot(
   const partnerCounts = pairs[slots[slot ^ 1]!]!;
   const pairCount = playerCounts[slots[slot ^ 1]!]!;
   const slotCost = getSlotCost(meetings, slots, slot);
-  const matchupCost = opponents ? getMatchupCost(opponents, slots, slot, slot ^ 2) : 0;
 
   for (let offset = 0; offset < slotCount; offset++) {
     const target = (startSlot + offset) % slotCount;
-    if (target >> 1 === slot >> 1) continue;
+    const isSamePair = target >> 1 === slot >> 1;
+    if (isSamePair) continue;
 
     const targetPlayer = slots[target]!;
     const targetPartner = slots[target ^ 1]!;
     const addsRepeatedPair =
       playerCounts[targetPartner]! + partnerCounts[targetPlayer]! >
       pairCount + pairs[targetPlayer]![targetPartner]!;
-    if (!addsRepeatedPair && target % poolCount === slot % poolCount) {
+    if (!addsRepeatedPair) {
       const oldCost = slotCost + getSlotCost(meetings, slots, target);
       swapSlots(slots, slot, target);
       const delta =
@@ -103,13 +102,13 @@ function moveSlot(
       swapSlots(slots, slot, target);
     }
 
-    const isOtherMatch = target >> 2 !== slot >> 2;
-    if (opponents && isOtherMatch && target % 2 === slot % 2) {
+    // Two whole pairs are swapped through their first slots, from the earlier match only.
+    if (opponents && slot % 2 === 0 && target % 2 === 0 && target >> 2 > slot >> 2) {
       const delta =
         getMatchupCost(opponents, slots, slot, target ^ 2) +
         getMatchupCost(opponents, slots, target, slot ^ 2) -
         getMatchupCost(opponents, slots, target, target ^ 2) -
-        matchupCost;
+        getMatchupCost(opponents, slots, slot, slot ^ 2);
       if (delta > maxDelta) continue;
       swapSlots(slots, slot, target);
       swapSlots(slots, slot ^ 1, target ^ 1);

@@ -15,6 +15,7 @@ export type Slots = number[];
 export type MeetingCounts = number[][];
 
 export interface Meetings {
+  /** A count of `Infinity` marks two players who may not be a pair. */
   pairs: MeetingCounts;
   /** Absent when only the pairs have a cost. */
   opponents?: MeetingCounts;
@@ -22,6 +23,11 @@ export interface Meetings {
 
 export function createMeetingCounts(playerCount: number): MeetingCounts {
   return range(playerCount).map(() => new Array<number>(playerCount).fill(0));
+}
+
+/** The count of every two distinct players, once each. */
+export function listPairCounts(counts: MeetingCounts): number[] {
+  return counts.flatMap((row, player) => row.slice(0, player));
 }
 
 /** Adds the meetings of `slots` to the counts, or removes them if `increment` is −1. */
@@ -77,7 +83,7 @@ export function getMinimumCost({ pairs, opponents }: Meetings, slotCount: number
 
 /** The cost of `meetingCount` meetings, each between the two players who have met least. */
 function getEvenSpreadCost(counts: MeetingCounts, meetingCount: number): number {
-  const pairCounts = counts.flatMap((row, player) => row.slice(0, player));
+  const pairCounts = listPairCounts(counts);
   let cost = 0;
   for (let level = 0, remainingCount = meetingCount; remainingCount > 0; level++) {
     const capacity = pairCounts.filter((count) => count <= level).length;

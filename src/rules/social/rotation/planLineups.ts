@@ -3,15 +3,21 @@ import { chunk, difference, range, union, zip } from 'es-toolkit';
 import { getAt, shuffleItems } from '../../common';
 import type { Lineup, Matchup, Random } from '../../model';
 import type { Attendance } from '../attendance';
-import { annealRounds } from './annealRounds';
+import { annealRounds, type SearchResult } from './annealRounds';
 import { countMeetings } from './countMeetings';
 import { buildCyclicRounds } from './cyclicRounds';
-import { getRoundCost, type Meetings, type Slots } from './meetings';
-import { planRests } from './planRests';
+import {
+  getMinimumCost,
+  getRoundCost,
+  listPairCounts,
+  type Meetings,
+  type Slots,
+} from './meetings';
+import { planRests, type RestTiebreaker } from './planRests';
 
 /** The fraction of a full cycle from which a cyclic schedule is a better start than a random one. */
 const MIN_CYCLIC_FRACTION = 0.75;
-const MAX_ATTEMPT_COUNT = 8;
+const MAX_RETRY_COUNT = 7;
 
 /** The input of one search. A player index is an index into `entryIds`. */
 interface Problem extends Attendance {
@@ -52,43 +58,67 @@ function planCycle(problem: Problem, maxRoundCount: number): Slots[] {
   const meetings = getMeetings(problem, problem.history);
   const { pairs: lastPairs } = getMeetings(problem, problem.history.slice(-1));
   const roundCount = Math.min(maxRoundCount, getCycleLength(problem, meetings));
-  for (let attemptCount = 1; ; attemptCount++) {
+  for (let retryCount = 0; ; retryCount++) {
     const rounds = searchRounds(problem, meetings, roundCount);
     const keepsPair = getRoundCost({ pairs: lastPairs }, getAt(rounds, 0)) > 0;
-    if (!keepsPair || attemptCount === MAX_ATTEMPT_COUNT) return rounds;
+    if (!keepsPair || retryCount === MAX_RETRY_COUNT) return rounds;
   }
 }
 
-/** With fixed partners a pair of slots is a whole match, so its meetings are between opponents. */
-function getMeetings({ entryIds, sideSize }: Attendance, history: Lineup[]): Meetings {
-  const meetings = countMeetings(entryIds, history);
-  return sideSize === 1 ? { pairs: meetings.opponents } : meetings;
+function getMeetings({ entryIds, pools, sideSize }: Attendance, history: Lineup[]): Meetings {
+  const { pairs, opponents } = countMeetings(entryIds, history);
+  // With fixed partners a pair of slots is a whole match, so its meetings are between opponents.
+  if (sideSize === 1) return { pairs: opponents };
+  if (pools.length === 1) return { pairs, opponents };
+
+  const menCount = getAt(pools, 0).entryIds.length;
+  for (const counts of pairs.slice(0, menCount)) counts.fill(Infinity, 0, menCount);
+  for (const counts of pairs.slice(menCount)) counts.fill(Infinity, menCount);
+  return { pairs, opponents };
 }
 
-function getCycleLength({ pools, matchCount, sideSize }: Attendance, { pairs }: Meetings): number {
-  const firstPoolSize = getAt(pools, 0).entryIds.length;
-  const pairCounts =
-    pools.length === 1
-      ? pairs.flatMap((counts, player) => counts.slice(0, player))
-      : pairs.slice(firstPoolSize).flatMap((counts) => counts.slice(0, firstPoolSize));
+function getCycleLength({ matchCount, sideSize }: Attendance, { pairs }: Meetings): number {
+  const pairCounts = listPairCounts(pairs);
   const lowestCount = pairCounts.reduce((lowest, count) => Math.min(lowest, count));
   const leastUsedCount = pairCounts.filter((count) => count === lowestCount).length;
   return Math.max(1, Math.floor(leastUsedCount / (matchCount * sideSize)));
 }
 
+/**
+ * Minimises repeated pairs, then repeated opponents. While there are enough unused pairs, a repeat
+ * makes it try other equally fair rests.
+ */
 function searchRounds(problem: Problem, meetings: Meetings, roundCount: number): Slots[] {
-  const options = { poolCount: problem.pools.length, random: problem.random };
-  const initialRounds = createInitialRounds(problem, roundCount);
-  const pairedRounds = annealRounds(initialRounds, { pairs: meetings.pairs }, options);
-  return meetings.opponents ? annealRounds(pairedRounds, meetings, options) : pairedRounds;
+  const { pools, random } = problem;
+  const pairMeetings = { pairs: meetings.pairs };
+  const searchPairs = (tiebreaker: RestTiebreaker): SearchResult =>
+    annealRounds(createInitialRounds(problem, roundCount, tiebreaker), pairMeetings, random);
+
+  let best = searchPairs('longestPlaying');
+  const canRetry =
+    pools.some(({ entryIds, restCount }) => restCount > 0 && 2 * restCount < entryIds.length) &&
+    getMinimumCost(pairMeetings, best.rounds.flat().length) === 0;
+  for (
+    let retryCount = 0;
+    canRetry && best.cost > 0 && retryCount < MAX_RETRY_COUNT;
+    retryCount++
+  ) {
+    const result = searchPairs('random');
+    if (result.cost < best.cost) best = result;
+  }
+  return meetings.opponents ? annealRounds(best.rounds, meetings, random).rounds : best.rounds;
 }
 
-function createInitialRounds(problem: Problem, roundCount: number): Slots[] {
+function createInitialRounds(
+  problem: Problem,
+  roundCount: number,
+  tiebreaker: RestTiebreaker,
+): Slots[] {
   const { entryIds, pools, sideSize, history, random } = problem;
   const toPlayers = (ids: string[]): number[] => ids.map((id) => entryIds.indexOf(id));
   const plans = pools.map((pool) => ({
     players: shuffleItems(toPlayers(pool.entryIds), random),
-    rests: planRests(pool, history, roundCount, random).map(toPlayers),
+    rests: planRests(pool, history, roundCount, random, tiebreaker).map(toPlayers),
   }));
 
   const { players, rests } = getAt(plans, 0);

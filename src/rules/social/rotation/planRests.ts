@@ -7,6 +7,9 @@ import type { Pool } from '../attendance';
 
 type Activity = 'playing' | 'resting' | 'absent';
 
+/** Chooses between entries that are equally due a rest. `longestPlaying` spaces rests evenly. */
+export type RestTiebreaker = 'longestPlaying' | 'random';
+
 interface RestRecord {
   entryId: string;
   restCount: number;
@@ -24,6 +27,7 @@ export function planRests(
   history: Lineup[],
   roundCount: number,
   random: Random,
+  tiebreaker: RestTiebreaker = 'longestPlaying',
 ): string[][] {
   const records = pool.entryIds.map((entryId): RestRecord => ({
     entryId,
@@ -36,7 +40,7 @@ export function planRests(
   }
   return range(roundCount).map(() => {
     const restingIds = shuffleItems(records, random)
-      .sort(compareRestOrder)
+      .sort((first, second) => compareRestOrder(first, second, tiebreaker))
       .slice(0, pool.restCount)
       .map((record) => record.entryId);
     recordRound(records, new Set(restingIds), new Set(pool.entryIds));
@@ -45,12 +49,17 @@ export function planRests(
 }
 
 /** Negative if `first` should rest before `second`. */
-function compareRestOrder(first: RestRecord, second: RestRecord): number {
+function compareRestOrder(
+  first: RestRecord,
+  second: RestRecord,
+  tiebreaker: RestTiebreaker,
+): number {
   const priorityOrder = REST_PRIORITIES[first.lastActivity] - REST_PRIORITIES[second.lastActivity];
   if (priorityOrder !== 0) return priorityOrder;
-  return first.lastActivity === 'resting'
-    ? first.streakLength - second.streakLength || first.restCount - second.restCount
-    : first.restCount - second.restCount || second.streakLength - first.streakLength;
+  const countOrder = first.restCount - second.restCount;
+  const streakOrder = first.streakLength - second.streakLength;
+  if (first.lastActivity === 'resting') return streakOrder || countOrder;
+  return tiebreaker === 'random' ? countOrder : countOrder || -streakOrder;
 }
 
 /** Updates `records` in place. An id in both sets is resting. */
