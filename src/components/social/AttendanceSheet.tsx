@@ -40,6 +40,16 @@ export function AttendanceSheet({ social, entry }: AttendanceSheetProps): ReactE
       </Sheet>
     );
   }
+  if (social.status === 'draft') {
+    return (
+      <Sheet
+        title={name}
+        footer={<Button showsProgress label="Remove" onPress={() => confirmLeave(false)} />}
+      >
+        <Text color="textMuted">Not coming? The rounds are drawn again without them.</Text>
+      </Sheet>
+    );
+  }
   return (
     <Sheet
       title={name}

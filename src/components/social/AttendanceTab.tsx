@@ -54,7 +54,7 @@ export function AttendanceTab({ social }: { social: Social }): ReactElement {
       }
     >
       <Text variant="small" color="textMuted">
-        Tap the name of anyone who is leaving early.
+        Tap the name of anyone who is {social.status === 'draft' ? 'not coming' : 'leaving early'}.
       </Text>
     </Section>
   ) : (

@@ -4,39 +4,41 @@ import { useCommand } from '../../hooks/useCommand';
 import {
   countUngeneratedRounds,
   findCurrentRound,
-  formatEntryNames,
+  findOutdatedRound,
+  findRestProblem,
   generateRounds,
-  isPresent,
-  listPlayingEntryIds,
   validateAttendance,
   type Social,
-  type SocialRound,
 } from '../../rules';
-import { Button, ListCard, ListRow } from '../kit';
+import { Button, Notice } from '../kit';
 import { MoreRoundsButtons } from './MoreRoundsButtons';
-import { RotationNotices } from './RotationNotices';
+import { OutdatedRoundNotice } from './OutdatedRoundNotice';
+import { RestingCard } from './RestingCard';
 
-/** The head of a social's schedule: the round in play and who rests, or how to continue. */
+/** The head of an open social's schedule: the round in play, who rests, and what needs attention. */
 export function CurrentRound({ social }: { social: Social }): ReactElement {
   const runCommand = useCommand(social);
   const round = findCurrentRound(social);
-  const canContinue = !round && !validateAttendance(social);
-  const hasRoundsLeft = countUngeneratedRounds(social) > 0;
+  if (!round && countUngeneratedRounds(social) === 0) return <MoreRoundsButtons social={social} />;
 
+  const shortage = validateAttendance(social);
+  const restProblem = findRestProblem(social);
+  const outdatedRound = findOutdatedRound(social);
   return (
     <>
-      {round && (
-        <ListCard>
-          <ListRow
-            icon="sync"
-            title={`Round ${round.number} of ${social.config.rounds}`}
-            description={describeResting(social, round)}
-          />
-        </ListCard>
+      {round && <RestingCard social={social} round={round} />}
+      {shortage && (
+        <Notice
+          tone="warning"
+          title="Too few players"
+          message={`${shortage.message} Add or check in someone on the Players tab.`}
+        />
       )}
-      <RotationNotices social={social} />
-      {canContinue && !hasRoundsLeft && <MoreRoundsButtons social={social} />}
-      {canContinue && hasRoundsLeft && (
+      {restProblem && (
+        <Notice tone="warning" title={restProblem.title} message={restProblem.message} />
+      )}
+      {outdatedRound && <OutdatedRoundNotice social={social} round={outdatedRound} />}
+      {!round && !shortage && (
         <Button
           showsProgress
           label={`Generate round ${social.rounds.length + 1}`}
@@ -45,15 +47,4 @@ export function CurrentRound({ social }: { social: Social }): ReactElement {
       )}
     </>
   );
-}
-
-function describeResting(social: Social, round: SocialRound): string {
-  // A match of the next round starts early when its court and its players are free.
-  const playingIds = listPlayingEntryIds(social);
-  const restingIds = round.restingIds.filter(
-    (entryId) => isPresent(social.entries[entryId]) && !playingIds.includes(entryId),
-  );
-  return restingIds.length > 0
-    ? `Resting: ${formatEntryNames(social, restingIds)}`
-    : 'Nobody is resting';
 }

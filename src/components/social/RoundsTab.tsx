@@ -5,6 +5,7 @@ import { useCommand } from '../../hooks/useCommand';
 import {
   countUngeneratedRounds,
   findCurrentRound,
+  findOutdatedRound,
   formatCount,
   formatEntryNames,
   getEntryNoun,
@@ -14,13 +15,13 @@ import {
   type Social,
   type SocialRound,
 } from '../../rules';
-import { Button, ListCard, ListPage, ListRow, Page, Row, Section, TabStrip, Text } from '../kit';
+import { Button, Card, ListPage, ListRow, Page, Row, Section, TabStrip, Text } from '../kit';
 import type { OpenMatch } from '../schedule/useOpenMatch';
+import { CurrentRound } from './CurrentRound';
 import { MoreRoundsButtons } from './MoreRoundsButtons';
-import { RotationNotices } from './RotationNotices';
+import { OutdatedRoundNotice } from './OutdatedRoundNotice';
 import { RoundMatch } from './RoundMatch';
 import { SwapSheet } from './SwapSheet';
-import { CurrentRound } from './CurrentRound';
 
 interface RoundsTabProps {
   social: Social;
@@ -31,6 +32,7 @@ interface RoundsTabProps {
 export function RoundsTab({ social, onOpenMatch }: RoundsTabProps): ReactElement {
   const [selectedNumber, setSelectedNumber] = useState<number>();
   const isOpen = social.finishedAt === undefined;
+  const outdatedRound = isOpen && findOutdatedRound(social);
   const round =
     social.rounds.find(({ number }) => number === selectedNumber) ??
     findCurrentRound(social) ??
@@ -51,40 +53,38 @@ export function RoundsTab({ social, onOpenMatch }: RoundsTabProps): ReactElement
         getKey={(match) => match.id}
         initialNumToRender={6}
         renderItem={(match) => <RoundMatch social={social} match={match} onPress={onOpenMatch} />}
-        header={
+        header={outdatedRound && <OutdatedRoundNotice social={social} round={outdatedRound} />}
+        footer={
           <>
-            {isOpen && <RotationNotices social={social} />}
-            <ListCard>
+            <Card flush testID="resting">
               <ListRow
                 icon="cafe-outline"
-                title={round.restingIds.length > 0 ? 'Resting' : 'Everyone plays'}
+                title={round.restingIds.length > 0 ? 'Resting' : 'Nobody rests'}
                 description={formatEntryNames(social, round.restingIds)}
               />
-            </ListCard>
+            </Card>
+            {isOpen && listUnscoredRounds(social).includes(round) && (
+              <RoundButtons social={social} round={round} />
+            )}
+            {isOpen && <MoreRounds social={social} />}
           </>
-        }
-        footer={
-          isOpen && (
-            <>
-              {listUnscoredRounds(social).includes(round) && (
-                <RoundButtons social={social} round={round} />
-              )}
-              <Section
-                title={`${social.rounds.length} of ${formatCount(social.config.rounds, 'round')} drawn`}
-                icon="layers"
-              >
-                {countUngeneratedRounds(social) > 0 && (
-                  <Text variant="small" color="textMuted">
-                    The next round is drawn as soon as the last score is in.
-                  </Text>
-                )}
-                <MoreRoundsButtons social={social} />
-              </Section>
-            </>
-          )
         }
       />
     </>
+  );
+}
+
+function MoreRounds({ social }: { social: Social }): ReactElement {
+  const title = `${social.rounds.length} of ${formatCount(social.config.rounds, 'round')} drawn`;
+  return (
+    <Section title={title} icon="layers">
+      {countUngeneratedRounds(social) > 0 && (
+        <Text variant="small" color="textMuted">
+          The next round is drawn as soon as the last score is in.
+        </Text>
+      )}
+      <MoreRoundsButtons social={social} />
+    </Section>
   );
 }
 

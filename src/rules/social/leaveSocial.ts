@@ -1,11 +1,11 @@
 import { maxBy, omit, sumBy, without } from 'es-toolkit';
 
 import { getById } from '../common';
-import { getEntryName, updateEntry } from '../events';
+import { deleteEntry, getEntryName, updateEntry } from '../events';
 import { createRefusal, hasScore } from '../model';
-import type { Command, Match, Social, SocialRound, Warning } from '../model';
+import type { Command, Match, Social, SocialRound, Timestamp, Warning } from '../model';
 import { formatPairing, listEntryIds } from '../schedule';
-import { getAttendance, isPresent, listLineupEntryIds } from './attendance';
+import { getAttendance, isPresent } from './attendance';
 import { completeSocialChange, getRedrawWarning } from './completeSocialChange';
 import { canExchangeEntries, exchangeEntries, putRound, regenerateRounds } from './editRounds';
 import { findEntryMatch, getLineup, listUnscoredRounds, listUnstartedRounds } from './rounds';
@@ -18,16 +18,16 @@ interface Departure {
   finishesMatch?: boolean;
 }
 
-/**
- * Takes an entry out of the session. Its results stand, and rounds that have not started are drawn
- * again. In a started round, a resting entry replaces it. If there is none, the round is drawn
- * again or, once the round has a score, that one match is cancelled.
- */
-export const leaveSocial: Command<Social, Departure> = (
-  social,
-  { entryId, finishesMatch },
-  context,
-) => {
+interface Removal {
+  social: Social;
+  /** The number of the first round that must be drawn again. */
+  firstRedrawnNumber: number;
+  cancelledMatch?: Match;
+}
+
+/** Takes an entry out of the session. Its results stand. In a draft, the entry is deleted. */
+export const leaveSocial: Command<Social, Departure> = (social, departure, context) => {
+  const { entryId } = departure;
   const name = getEntryName(social, entryId);
   const refusal = validateOpen(social);
   if (refusal) return refusal;
@@ -35,46 +35,57 @@ export const leaveSocial: Command<Social, Departure> = (
     return createRefusal('already_left', `${name} already left.`);
   }
 
-  const unstartedRounds = listUnstartedRounds(social);
-  const unscoredRounds = listUnscoredRounds(social);
-  let edited = updateEntry(social, entryId, {
-    checkedIn: false,
-    withdrawn: true,
-    leaveAt: context.now,
-  });
-  let firstRedrawnNumber = social.rounds.length + 1;
-  let warning: Warning | undefined;
+  const withdrawn = updateEntry(social, entryId, { withdrawn: true, leaveAt: context.now });
+  const {
+    social: removed,
+    firstRedrawnNumber,
+    cancelledMatch,
+  } = removeFromRounds(withdrawn, departure, context.now);
+  const regenerated = regenerateRounds(removed, firstRedrawnNumber, context);
+  const edited = social.status === 'draft' ? deleteEntry(regenerated, entryId) : regenerated;
+  const action = { type: 'leave', description: `Took ${name} out of the session` };
+  const change = completeSocialChange(social, edited, action, context);
+  return {
+    ...change,
+    warning: cancelledMatch
+      ? createCancelWarning(social, cancelledMatch)
+      : getRedrawWarning(social, firstRedrawnNumber),
+    notice: change.notice ?? action.description,
+  };
+};
+
+/**
+ * Rounds that have not started are drawn again. In a started round, a resting entry replaces the
+ * leaver. If there is none, the round is drawn again or, once it has a score, loses that one match.
+ */
+function removeFromRounds(
+  social: Social,
+  { entryId, finishesMatch }: Departure,
+  now: Timestamp,
+): Removal {
+  const startedCount = social.rounds.length - listUnstartedRounds(social).length;
+  const scoredCount = social.rounds.length - listUnscoredRounds(social).length;
+  const removal: Removal = { social, firstRedrawnNumber: startedCount + 1 };
+
   for (const round of social.rounds) {
-    if (!listLineupEntryIds(getLineup(social, round)).includes(entryId)) continue;
-    if (unstartedRounds.includes(round)) {
-      firstRedrawnNumber = round.number;
-      break;
-    }
+    if (round.number >= removal.firstRedrawnNumber) break;
     const match = findEntryMatch(social, round, entryId);
     if (!match || hasScore(match) || (finishesMatch && match.status === 'playing')) continue;
 
     const substituteId = findSubstituteId(social, round, entryId);
     if (substituteId) {
-      edited = exchangeEntries(edited, round, [entryId, substituteId], context.now);
-    } else if (unscoredRounds.includes(round)) {
-      if (getAttendance(edited).matchCount === 0) warning = createCancelWarning(social, match);
-      firstRedrawnNumber = round.number;
-      break;
+      removal.social = exchangeEntries(removal.social, round, [entryId, substituteId], now);
+    } else if (round.number > scoredCount && getAttendance(social).matchCount > 0) {
+      removal.firstRedrawnNumber = round.number;
     } else {
-      edited = cancelMatch(edited, round, match);
-      warning = createCancelWarning(social, match);
+      removal.social = cancelMatch(removal.social, round, match);
+      removal.cancelledMatch = match;
+      // The other players of the match now rest, so the later rests must be chosen again.
+      removal.firstRedrawnNumber = scoredCount + 1;
     }
   }
-
-  const action = { type: 'leave', description: `Took ${name} out of the session` };
-  const regenerated = regenerateRounds(edited, firstRedrawnNumber, context);
-  const change = completeSocialChange(social, regenerated, action, context);
-  return {
-    ...change,
-    warning: warning ?? getRedrawWarning(social, firstRedrawnNumber),
-    notice: change.notice ?? action.description,
-  };
-};
+  return removal;
+}
 
 /** Finds the resting entry that can replace `leaverId` and has waited longest. */
 function findSubstituteId(

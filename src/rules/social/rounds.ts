@@ -1,5 +1,5 @@
 // Queries over a social's generated rounds.
-import { getById } from '../common';
+import { getById, memoizeByIdentity } from '../common';
 import { hasScore, type Lineup, type Match, type Social, type SocialRound } from '../model';
 import { listEntryIds } from '../schedule';
 import { fitsAttendance, getAttendance, isPresent } from './attendance';
@@ -41,9 +41,9 @@ function listRoundsAfter(social: Social, predicate: (match: Match) => boolean): 
 }
 
 /** The rounds after the last one with a score. Only these can be reshuffled or swapped. */
-export function listUnscoredRounds(social: Social): SocialRound[] {
-  return listRoundsAfter(social, hasScore);
-}
+export const listUnscoredRounds = memoizeByIdentity((social: Social): SocialRound[] =>
+  listRoundsAfter(social, hasScore),
+);
 
 /** The rounds after the last one with a score or a match on court. */
 export function listUnstartedRounds(social: Social): SocialRound[] {

@@ -52,11 +52,14 @@ function validateRestSwap(
   if (!isPresent(social.entries[incomingId])) {
     return createRefusal('not_present', `${getEntryName(social, incomingId)} is not here.`);
   }
-  const hasJustRested = social.rounds[roundNumber - 2]?.restingIds.includes(outgoingId);
-  if (!hasJustRested || !isPresent(social.entries[outgoingId])) return undefined;
+  const lastRestingIds = social.rounds[roundNumber - 2]?.restingIds ?? [];
+  const waitingId = [outgoingId, ...restingIds].find(
+    (entryId) => lastRestingIds.includes(entryId) && isPresent(social.entries[entryId]),
+  );
+  if (!waitingId || lastRestingIds.includes(incomingId)) return undefined;
   return createRefusal(
     'double_rest',
-    `${getEntryName(social, outgoingId)} rested in round ${roundNumber - 1}, and nobody rests twice running.`,
+    `${getEntryName(social, waitingId)} rested in round ${roundNumber - 1}, and would rest twice running.`,
   );
 }
 
