@@ -2,7 +2,7 @@
 import { enGB } from 'date-fns/locale/en-GB';
 
 import { formatCount } from '../common';
-import type { Box, League, ReviewEdit } from '../model';
+import type { Box, League, MoveKind, ReviewEdit } from '../model';
 import { describeTiebreaker } from '../standings';
 import { MAX_BOX_SIZE } from './boxLayout';
 import { countQualifyingMatches } from './exchanges';
@@ -41,7 +41,7 @@ export function explainPlacement(
   const kind = getMoveDirection(finish.table.box, box);
   const detail = adjustment
     ? `${kind === 'stayed' ? 'kept there' : 'moved'} ${adjustment}`
-    : explainMinimum(league, finish, kind === 'up');
+    : explainException(league, finish, kind);
   if (kind === 'stayed' && !detail) return undefined;
   return {
     ...move,
@@ -68,17 +68,19 @@ function describeFinish(league: League, { table, row, rank }: Finish): string {
     .join(' ');
 }
 
-/** Says how the minimum of matches for promotion affected the entry, if it did. */
-function explainMinimum(
+/** Says why an entry's move is not the one that its rank usually earns, if it is not. */
+function explainException(
   { config, status }: League,
   { table, row, rank }: Finish,
-  isPromoted: boolean,
+  kind: MoveKind,
 ): string | undefined {
   if (status === 'draft' || table.box.level === 1) return undefined;
-  if (rank > config.moveCount) {
-    return isPromoted ? 'in place of someone who played too few matches' : undefined;
+  const hasPromotionRank = rank <= config.moveCount;
+  if (kind === 'up') {
+    return hasPromotionRank ? undefined : 'in place of someone who played too few matches';
   }
-  const matchCount = countQualifyingMatches(row);
-  if (matchCount >= config.minMatchCount) return undefined;
-  return `short of the ${formatCount(config.minMatchCount, 'match', 'matches')} needed to go up`;
+  if (!hasPromotionRank) return undefined;
+  return countQualifyingMatches(row) < config.minMatchCount
+    ? `short of the ${formatCount(config.minMatchCount, 'match', 'matches')} needed to go up`
+    : 'but the box above had too few to exchange';
 }

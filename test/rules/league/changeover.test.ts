@@ -63,6 +63,16 @@ describe('promotion and relegation', () => {
     ]);
   });
 
+  test('an entry that misses promotion to a shrunken box is told why', () => {
+    const league = playInStartingOrder(createLetteredLeague([5, 3, 5]));
+    const boxId = proposeChangeover(league).boxes[1].id;
+    const refilled = runCommand(league, addJoiner, { players: [createNamedPlayer('New')], boxId });
+
+    expect(findProposedMove(refilled, 'C2').reason).toBe(
+      'Finished 2nd in Box 3, but the box above had too few to exchange',
+    );
+  });
+
   test('unplayed fixtures score nothing when the period closes', () => {
     const played = recordBoxWins(
       createLetteredLeague([4]),

@@ -30,8 +30,10 @@ export function BoxCard({ league, table, zones, onPress }: BoxCardProps): ReactE
   const summary = hasStarted
     ? `${playedCount} of ${totalCount} played`
     : formatMemberCount(rows.length, league.config.discipline);
-  const rowLabels = rows.map(
-    ({ entryId, points }) => `${getEntryName(league, entryId)}, ${formatCount(points, 'point')}`,
+  const rowLabels = rows.map(({ entryId, points }) =>
+    [getEntryName(league, entryId), formatCount(points, 'point'), zones?.get(entryId)?.label]
+      .filter(Boolean)
+      .join(', '),
   );
 
   return (
