@@ -98,6 +98,13 @@ test.each([
   expect(result.message).toBe(`This backup is damaged: ${expectedCause}. Try another backup.`);
 });
 
+test('refuses a match that is playing on no court', () => {
+  const result = readEditedBackup(({ tables: { matches } }) => {
+    matches.rows.find((row) => row.includes('playing'))[matches.columns.indexOf('court_id')] = null;
+  });
+  expect(result.message).toContain('a match’s court is missing');
+});
+
 describe('fuzzing', () => {
   const VALUES = [
     null,

@@ -76,7 +76,7 @@ function findTableInconsistency({ kind }: EventRow, records: EventRecords): stri
 
 function findCoreInconsistency(
   event: EventRow,
-  { entries, matches, courts, boxes }: EventRecords,
+  { entries, matches, courts }: EventRecords,
   playerIds: Set<string>,
 ): string | undefined {
   if (event.kind !== 'league' && !(event.startTime && event.finishTime && event.avgMatchMin)) {
@@ -90,20 +90,10 @@ function findCoreInconsistency(
     return 'an entry’s player is missing';
   }
   if (!hasAllIds(entries, matches.flatMap(listEntryIds))) return 'a match’s entry is missing';
-  if (
-    !hasAllIds(
-      courts,
-      matches.map((match) => match.courtId),
-    )
-  )
+
+  const courtIds = matches.map((match) => match.courtId);
+  if (!hasAllIds(courts, courtIds) || matches.some(lacksRequiredCourt))
     return 'a match’s court is missing';
-  if (
-    !hasAllIds(
-      boxes,
-      matches.map((match) => match.boxId),
-    )
-  )
-    return 'a match’s box is missing';
   return matches.every(hasValidSides) ? undefined : 'a match does not have two sides';
 }
 
@@ -111,4 +101,10 @@ function findCoreInconsistency(
 function hasValidSides(match: Match): boolean {
   const hasBothSides = match.entryAIds.length > 0 && match.entryBIds.length > 0;
   return (hasBothSides || match.status === 'pending') && !hasDuplicates(listEntryIds(match));
+}
+
+/** A match that is playing or has been moved must have a court. */
+function lacksRequiredCourt({ status, scheduledAt, courtId }: Match): boolean {
+  const isMoved = status === 'pending' && scheduledAt !== undefined;
+  return courtId === undefined && (status === 'playing' || isMoved);
 }
