@@ -31,7 +31,7 @@ import {
   createSimulationContext,
 } from './simulation';
 
-export interface SocialPlan extends Partial<SocialConfig> {
+interface SocialPlan extends Partial<SocialConfig> {
   players: Player[];
   courtCount: number;
   name?: string;

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
 import { useOpenSheet } from '../../contexts/SheetContext';
+import { useEventGetter } from '../../hooks/useEvent';
 import {
   buildRoundsText,
   buildSocialSummary,
@@ -21,9 +22,10 @@ import { SocialScoreSheet } from './SocialScoreSheet';
 
 export function SocialScreen({ social }: { social: Social }): ReactElement {
   const openSheet = useOpenSheet();
+  const getSocial = useEventGetter(social);
   const [rankBy, setRankBy] = useState(social.config.rankBy);
   const openScore: OpenMatch = (matchId) =>
-    openSheet(<SocialScoreSheet social={social} matchId={matchId} />);
+    openSheet(<SocialScoreSheet social={getSocial()} matchId={matchId} />);
   const openMatch = useOpenMatch(social, openScore);
   const buildSummary = (): string => buildSocialSummary(social, rankBy);
   const texts = [

@@ -67,5 +67,6 @@ export function getSocialMatchDetails(social: Social, matchId: string): MatchDet
 
 /** A match loses its court when it is sent back to the queue. */
 export function describeMatchCourt(social: Social, { courtId }: Match): string {
-  return courtId === undefined ? 'Any court' : getCourtName(social, courtId);
+  if (courtId !== undefined) return getCourtName(social, courtId);
+  return social.finishedAt === undefined ? 'Any court' : 'No court';
 }

@@ -1,7 +1,7 @@
 import { createRefusal } from '../model';
 import type { Discipline, Refusal, SocialFormat } from '../model';
 
-export const MAX_SOCIAL_PLAYERS = 200;
+const MAX_SOCIAL_PLAYERS = 200;
 export const MAX_SOCIAL_ROUNDS = 30;
 
 interface SocialFormatRules {

@@ -135,6 +135,14 @@ describe('early leave', () => {
     });
   });
 
+  test('a match restarts with a substitute while another leaver is finishing it', () => {
+    const { event } = removeFirstPlayer(createLiveSocial(6, 1), { finishesMatch: true });
+    const [, partnerId] = listPlayingIds(event, 1);
+    expect(runCommand(event, leaveSocial, { entryId: partnerId }).matches['R1-1'].status).toBe(
+      'playing',
+    );
+  });
+
   test('before play, a leaver is deleted from the event', () => {
     const { event, entryId } = removeFirstPlayer(createDraftSocial(9, 2));
     expect(event.entries).not.toHaveProperty(entryId);
