@@ -9,7 +9,7 @@ import {
   getDrawMatchDetails,
   getEntryPlayers,
 } from '../../rules';
-import type { DrawMatch, DrawMatchStatus, Side, Tournament } from '../../rules';
+import type { DrawMatch, DrawMatchStatus, Score, SetScore, Side, Tournament } from '../../rules';
 import type { PillProps } from '../kit';
 
 export interface SideModel {
@@ -81,11 +81,22 @@ function createSideModel(
     isHighlighted: slot.entryId === highlightedId,
     seed,
     wildcard,
-    sets: (match.score?.sets ?? []).map((set) => {
-      const isWon = set[side] > Math.min(set.a, set.b);
-      return { games: set[side], isWon, tiebreakPoints: isWon ? undefined : set.tb };
-    }),
+    sets: listSetCells(match.score?.sets ?? [], side),
   };
+}
+
+export function listSetCells(sets: SetScore[], side: Side): SideModel['sets'] {
+  return sets.map((set) => {
+    const isWon = set[side] > Math.min(set.a, set.b);
+    return { games: set[side], isWon, tiebreakPoints: isWon ? undefined : set.tb };
+  });
+}
+
+/** The pill for any result but an ordinary win. */
+export function getResultPill({ status, winner }: Score): PillProps | undefined {
+  if (status === 'done') return winner ? undefined : { label: 'Drawn', tone: 'neutral' };
+  if (status === 'retired') return { label: 'Retired', tone: 'warning' };
+  return { label: winner ? 'Walkover' : 'Neither turned up', tone: 'warning' };
 }
 
 function getStatusPill(
@@ -100,9 +111,7 @@ function getStatusPill(
       icon: 'radio-button-on',
     };
   }
-  if (status === 'retired') return { label: 'Retired', tone: 'warning' };
-  if (status === 'walkover')
-    return { label: score?.winner ? 'Walkover' : 'Neither turned up', tone: 'warning' };
+  if (score) return getResultPill(score);
   if (record?.scheduledAt !== undefined) {
     return {
       label: `${getCourtName(tournament, record.courtId)} at ${formatTime(record.scheduledAt)}`,

@@ -2,7 +2,6 @@ import { countBy } from 'es-toolkit';
 import type { ReactElement } from 'react';
 
 import { useOpenSheet } from '../../contexts/SheetContext';
-import { useNameSearch } from '../../hooks/useNameSearch';
 import {
   formatCount,
   formatTime,
@@ -15,8 +14,8 @@ import {
   type Entry,
   type Social,
 } from '../../rules';
-import { Button, ListPage, ListRow, Pill, SearchField, Section, Text } from '../kit';
-import { NoSearchResults } from '../players/NoSearchResults';
+import { Button, ListRow, Pill, Section, Text } from '../kit';
+import { NameListPage } from '../players/NameListPage';
 import { CheckInChip } from '../schedule/CheckInChip';
 import { AttendanceSheet } from './AttendanceSheet';
 import { LateArrivalSheet } from './LateArrivalSheet';
@@ -24,7 +23,6 @@ import { LateArrivalSheet } from './LateArrivalSheet';
 export function AttendanceTab({ social }: { social: Social }): ReactElement {
   const openSheet = useOpenSheet();
   const entries = listNamedEntries(social);
-  const { query, setQuery, results } = useNameSearch(entries);
   const isOpen = social.finishedAt === undefined;
   const scoredRounds = social.rounds.slice(
     0,
@@ -62,17 +60,9 @@ export function AttendanceTab({ social }: { social: Social }): ReactElement {
   );
 
   return (
-    <ListPage
-      joined
-      items={results}
-      getKey={(entry) => entry.id}
-      header={
-        <>
-          {heading}
-          <SearchField label="Search by name" value={query} onChange={setQuery} />
-        </>
-      }
-      empty={<NoSearchResults query={query} />}
+    <NameListPage
+      items={entries}
+      header={heading}
       renderItem={(entry) => (
         <ListRow
           title={entry.name}

@@ -11,7 +11,12 @@ import {
   type Social,
 } from '../../rules';
 import { MatchCard } from '../draw/MatchCard';
-import type { MatchCardModel, SideModel } from '../draw/matchCardModel';
+import {
+  getResultPill,
+  listSetCells,
+  type MatchCardModel,
+  type SideModel,
+} from '../draw/matchCardModel';
 import { Column, Text, type PillProps } from '../kit';
 import type { OpenMatch } from '../schedule/useOpenMatch';
 
@@ -49,20 +54,14 @@ function createSideModel(social: Social, match: Match, side: Side): SideModel {
     isEntry: true,
     isWinner: match.winner === side,
     isHighlighted: false,
-    sets: match.sets.map((set) => {
-      const isWon = set[side] > Math.min(set.a, set.b);
-      return { games: set[side], isWon, tiebreakPoints: isWon ? undefined : set.tb };
-    }),
+    sets: listSetCells(match.sets, side),
   };
 }
 
 function getStatusPill(social: Social, match: Match): PillProps | undefined {
-  const { status, winner, scheduledAt } = match;
+  const { status, scheduledAt } = match;
   if (status === 'playing') return { label: 'Playing', tone: 'primary', icon: 'radio-button-on' };
-  if (status === 'retired') return { label: 'Retired', tone: 'warning' };
-  if (status === 'walkover')
-    return { label: winner ? 'Walkover' : 'Neither turned up', tone: 'warning' };
-  if (hasScore(match)) return winner ? undefined : { label: 'Drawn', tone: 'neutral' };
+  if (hasScore(match)) return getResultPill(match);
   if (social.finishedAt !== undefined) return { label: 'Not played', tone: 'neutral' };
   if (scheduledAt === undefined) return undefined;
   return { label: `Not before ${formatTime(scheduledAt)}`, tone: 'info', icon: 'time-outline' };

@@ -19,8 +19,8 @@ import type { StepProps, WizardFlow } from './wizardFlow';
 
 const FLOWS: Record<EventKind, WizardFlow> = {
   tournament: TOURNAMENT_FLOW,
-  social: SOCIAL_FLOW ?? TOURNAMENT_FLOW,
-  league: LEAGUE_FLOW ?? TOURNAMENT_FLOW,
+  social: SOCIAL_FLOW,
+  league: LEAGUE_FLOW,
 };
 
 const RESTART_WARNING: Warning = {

@@ -3,7 +3,8 @@ import { CORRECTION_WINDOW_HOURS, getEntryName, updateEntry } from '../events';
 import { createRefusal, type Command, type ScheduledEvent } from '../model';
 import { getDayWindow, listEntryIds, requeueMatches } from '../schedule';
 import { changeDate } from './editDetails';
-import { listFixtures, rescheduleEvent } from './eventFixtures';
+import { rescheduleEvent } from './eventFixtures';
+import { getDayProgress } from './progress';
 
 /** Makes a draft live and fills the courts. */
 export const startPlay: Command<ScheduledEvent, undefined> = (event, _input, { now }) => {
@@ -29,7 +30,8 @@ export const startPlay: Command<ScheduledEvent, undefined> = (event, _input, { n
 /** Finishes the event, which starts the correction window. */
 export const closeEvent: Command<ScheduledEvent, undefined> = (event, _input, { now }) => {
   if (event.status !== 'live') return createRefusal('not_live', 'Only a live event can be closed.');
-  const unplayedCount = listFixtures(event).length;
+  const { totalCount, decidedCount } = getDayProgress(event);
+  const unplayedCount = totalCount - decidedCount;
   const warning = {
     title: 'Close the event early?',
     message: `${formatCount(unplayedCount, 'match', 'matches')} will be left unplayed.`,

@@ -4,13 +4,13 @@ import { getOppositeSide, hasScore, type Score, type Tournament } from '../model
 import type { DrawMatch, Slot } from './drawMatch';
 import { rankGroup } from './rankGroup';
 import { resolveConsolationLine } from './resolveConsolationLine';
-import { wireDraw } from './wireDraw';
+import { getWiring } from './wireDraw';
 import { BYE, type MatchNode, type Source } from './wiring';
 
 /** Lists every match of `tournament`, byes included, indexed by `node.index`. */
 export const resolveDraw = memoizeByIdentity((tournament: Tournament): DrawMatch[] => {
   const matches: DrawMatch[] = [];
-  for (const node of wireDraw(tournament.config.format, tournament.draw)) {
+  for (const node of getWiring(tournament)) {
     const a = resolveSource(tournament, matches, node.sourceA);
     const b = resolveSource(tournament, matches, node.sourceB);
     matches.push(resolveMatch(tournament, node, a, b));

@@ -1,5 +1,5 @@
-import { getAt } from '../common';
-import type { Draw, TournamentFormat } from '../model';
+import { getAt, memoizeByIdentity } from '../common';
+import type { Draw, Tournament, TournamentConfig, TournamentFormat } from '../model';
 import { hasGroups } from './tournamentFormats';
 import { appendCompass } from './wireCompass';
 import { appendFinals, appendGroup } from './wireGroups';
@@ -8,7 +8,16 @@ import { appendBracket, BYE, type MatchNode, type Source, type Stage } from './w
 const MAIN_STAGE: Stage = { id: 'main', name: 'Main', kind: 'main' };
 export const CONSOLATION_STAGE: Stage = { id: 'cons', name: 'Consolation', kind: 'consolation' };
 
-/** Lists every match of the draw in dependency order. */
+// A result changes neither the config nor the draw, so the wiring is reused for a whole event.
+const getWiringCache = memoizeByIdentity(({ format }: TournamentConfig) =>
+  memoizeByIdentity((draw: Draw) => wireDraw(format, draw)),
+);
+
+/** Lists every match of the tournament's draw in dependency order. */
+export function getWiring({ config, draw }: Tournament): MatchNode[] {
+  return getWiringCache(config)(draw);
+}
+
 export function wireDraw(format: TournamentFormat, draw: Draw): MatchNode[] {
   const nodes: MatchNode[] = [];
   const lines = draw.lines.map((entryId): Source => (entryId ? { kind: 'entry', entryId } : BYE));

@@ -1,33 +1,42 @@
-import type { MatchFormat, Score, Side } from '../model';
+import type { MatchFormat, Score, SetScore } from '../model';
 import { judgeSet } from './judgeSet';
 import { MATCH_FORMATS } from './matchFormats';
 
 const WALKOVER_GAMES_PER_SET = 6;
 
-export type ScoreTally = Record<Side, { sets: number; games: number }>;
+export interface ScoreTally {
+  setsA: number;
+  setsB: number;
+  gamesA: number;
+  gamesB: number;
+}
 
 /** The sets and games that `score` adds to a table for each side. */
 export function tallyScore(format: MatchFormat, { status, winner, sets }: Score): ScoreTally {
   const { setRules, setsToWin } = MATCH_FORMATS[format];
-  const tally: ScoreTally = { a: { sets: 0, games: 0 }, b: { sets: 0, games: 0 } };
+  let setsA = 0;
+  let setsB = 0;
+  let gamesA = 0;
+  let gamesB = 0;
 
-  sets.forEach((set, index) => {
+  for (let index = 0; index < sets.length; index++) {
+    const set = sets[index] as SetScore;
+    const { a, b } = set;
     const rule = setRules[index];
-    const isWon = status === 'done' ? set.a !== set.b : rule && judgeSet(rule, set) === 'won';
-    const leader = set.a > set.b ? tally.a : tally.b;
-    if (isWon) leader.sets += 1;
-    if (rule?.kind !== 'matchTiebreak') {
-      tally.a.games += set.a;
-      tally.b.games += set.b;
-    } else if (isWon) {
-      leader.games += 1;
-    }
-  });
-
-  if (winner && status !== 'done') {
-    const awardedSets = setsToWin - tally[winner].sets;
-    tally[winner].sets = setsToWin;
-    if (status === 'walkover') tally[winner].games += awardedSets * WALKOVER_GAMES_PER_SET;
+    const isFinished = status === 'done' || (rule && judgeSet(rule, set) === 'won');
+    const wonByA = isFinished && a > b ? 1 : 0;
+    const wonByB = isFinished && b > a ? 1 : 0;
+    const isMatchTiebreak = rule?.kind === 'matchTiebreak';
+    setsA += wonByA;
+    setsB += wonByB;
+    gamesA += isMatchTiebreak ? wonByA : a;
+    gamesB += isMatchTiebreak ? wonByB : b;
   }
-  return tally;
+  if (status === 'done' || !winner) return { setsA, setsB, gamesA, gamesB };
+
+  // The winner of a stopped match is awarded the sets still needed.
+  const gamesPerSet = status === 'walkover' ? WALKOVER_GAMES_PER_SET : 0;
+  return winner === 'a'
+    ? { setsA: setsToWin, setsB, gamesA: gamesA + (setsToWin - setsA) * gamesPerSet, gamesB }
+    : { setsA, setsB: setsToWin, gamesA, gamesB: gamesB + (setsToWin - setsB) * gamesPerSet };
 }

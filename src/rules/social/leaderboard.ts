@@ -18,7 +18,7 @@ export interface LeaderboardRow extends Pick<
 export function getLeaderboard(social: Social, rankBy: RankBy): LeaderboardRow[] {
   const entries = listNamedEntries(social);
   const entryIds = entries.map((entry) => entry.id);
-  const table = tallyTable(
+  const tableRows = tallyTable(
     entryIds,
     listEntryResults(social),
     social.config.matchFormat,
@@ -31,7 +31,7 @@ export function getLeaderboard(social: Social, rankBy: RankBy): LeaderboardRow[]
     return rankBy === 'wins' ? winsOrder || gamesOrder : gamesOrder || winsOrder;
   }
 
-  const rows = table.rows
+  const rows = tableRows
     .map((row, index) => ({ ...row, name: getAt(entries, index).name }))
     .filter((row, index) => row.played > 0 || !getAt(entries, index).withdrawn)
     .sort(

@@ -1,12 +1,6 @@
-import { getAt } from '../common';
 import type { MatchFormat, PointsScheme, Result } from '../model';
-import {
-  DEFAULT_POINTS,
-  tallyTable,
-  type TableRow,
-  type TalliedTable,
-  type Tiebreaker,
-} from './tallyTable';
+import { tallyScore } from '../scoring';
+import { DEFAULT_POINTS, tallyTable, type TableRow, type Tiebreaker } from './tallyTable';
 
 /** Negative if `first` ranks higher. */
 type CompareRows = (first: TableRow, second: TableRow) => number;
@@ -21,23 +15,28 @@ export function rankTable(
   format: MatchFormat,
   points: PointsScheme = DEFAULT_POINTS,
 ): TableRow[] {
-  const { rows, wins } = tallyTable(entryIds, results, format, points);
+  const rows = tallyTable(entryIds, results, format, points);
   const comparePoints: CompareRows = (first, second) => second.points - first.points;
-  return sortRows(rows, undefined, comparePoints, (tiedRows) => rankByHeadToHead(tiedRows, wins));
+  return sortRows(rows, undefined, comparePoints, (tiedRows) =>
+    rankByHeadToHead(tiedRows, results, format),
+  );
 }
 
-function rankByHeadToHead(rows: TableRow[], wins: TalliedTable['wins']): TableRow[] {
+function rankByHeadToHead(rows: TableRow[], results: Result[], format: MatchFormat): TableRow[] {
   const winCounts = new Map(rows.map((row) => [row.entryId, 0]));
   const getWinCount = (entryId: string): number => winCounts.get(entryId) ?? 0;
-  for (const { winnerId, loserId } of wins) {
-    if (winCounts.has(winnerId) && winCounts.has(loserId)) {
-      winCounts.set(winnerId, getWinCount(winnerId) + 1);
-    }
+  const mutualResults = results.filter(({ a, b }) => winCounts.has(a) && winCounts.has(b));
+  for (const result of mutualResults) {
+    const { setsA, setsB } = tallyScore(format, result);
+    const winnerId = setsA > setsB ? result.a : result.b;
+    if (setsA !== setsB) winCounts.set(winnerId, getWinCount(winnerId) + 1);
   }
   const compareWins: CompareRows = (first, second) =>
     getWinCount(second.entryId) - getWinCount(first.entryId);
   return sortRows(rows, 'head_to_head', compareWins, (tiedRows) =>
-    tiedRows.length < rows.length ? rankByHeadToHead(tiedRows, wins) : rankBySets(tiedRows),
+    tiedRows.length < rows.length
+      ? rankByHeadToHead(tiedRows, mutualResults, format)
+      : rankBySets(tiedRows),
   );
 }
 
@@ -71,12 +70,15 @@ function sortRows(
   compareRows: CompareRows,
   breakTie: (tiedRows: TableRow[]) => TableRow[],
 ): TableRow[] {
-  const runs: TableRow[][] = [];
-  for (const row of rows.sort(compareRows)) {
+  const rankedRows: TableRow[] = [];
+  let run: TableRow[] = [];
+  rows.sort(compareRows).forEach((row, index) => {
     row.tiebreaker = tiebreaker;
-    const lastRun = runs.at(-1);
-    if (lastRun && compareRows(getAt(lastRun, 0), row) === 0) lastRun.push(row);
-    else runs.push([row]);
-  }
-  return runs.flatMap((run) => (run.length > 1 ? breakTie(run) : run));
+    run.push(row);
+    const nextRow = rows[index + 1];
+    if (nextRow && compareRows(row, nextRow) === 0) return;
+    rankedRows.push(...(run.length > 1 ? breakTie(run) : run));
+    run = [];
+  });
+  return rankedRows;
 }

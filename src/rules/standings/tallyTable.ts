@@ -1,5 +1,5 @@
 import type { MatchFormat, PointsScheme, Result, Side } from '../model';
-import { tallyScore, type ScoreTally } from '../scoring';
+import { tallyScore } from '../scoring';
 
 export const DEFAULT_POINTS: PointsScheme = {
   win: 3,
@@ -30,35 +30,35 @@ export interface TableRow {
   tiebreaker?: Tiebreaker;
 }
 
-export interface TalliedTable {
-  /** In the order of `entryIds`. */
-  rows: TableRow[];
-  wins: { winnerId: string; loserId: string }[];
-}
-
-/** Totals `results`. A result against an entry outside `entryIds` counts for the listed side. */
+/**
+ * Totals `results` into rows in the order of `entryIds`. A result against an entry outside
+ * `entryIds` counts for the listed side.
+ */
 export function tallyTable(
   entryIds: string[],
   results: Result[],
   format: MatchFormat,
   points: PointsScheme,
-): TalliedTable {
-  const rows = entryIds.map(createRow);
-  const rowsById = new Map(rows.map((row) => [row.entryId, row]));
-  const wins: TalliedTable['wins'] = [];
+): TableRow[] {
+  const rowsById = new Map<string, TableRow>();
+  for (const entryId of entryIds) rowsById.set(entryId, createRow(entryId));
 
   for (const result of results) {
-    if (result.status !== 'done' && !result.winner) continue;
-    const tally = tallyScore(format, result);
+    const isWalkover = result.status === 'walkover';
+    if (isWalkover && !result.winner) continue;
+    const { setsA, setsB, gamesA, gamesB } = tallyScore(format, result);
     const rowA = rowsById.get(result.a);
     const rowB = rowsById.get(result.b);
-    const isWalkover = result.status === 'walkover';
-    if (rowA) addResult(rowA, tally.a, tally.b, isWalkover, points);
-    if (rowB) addResult(rowB, tally.b, tally.a, isWalkover, points);
-    if (tally.a.sets > tally.b.sets) wins.push({ winnerId: result.a, loserId: result.b });
-    if (tally.b.sets > tally.a.sets) wins.push({ winnerId: result.b, loserId: result.a });
+    if (rowA) addResult(rowA, setsA, setsB, gamesA, gamesB, isWalkover);
+    if (rowB) addResult(rowB, setsB, setsA, gamesB, gamesA, isWalkover);
   }
-  return { rows, wins };
+
+  const rows = [...rowsById.values()];
+  for (const row of rows) {
+    row.played = row.won + row.drawn + row.lost;
+    row.points = countPoints(row, points);
+  }
+  return rows;
 }
 
 function createRow(entryId: string): TableRow {
@@ -79,26 +79,33 @@ function createRow(entryId: string): TableRow {
 
 function addResult(
   row: TableRow,
-  own: ScoreTally[Side],
-  opponent: ScoreTally[Side],
+  setsWon: number,
+  setsLost: number,
+  gamesWon: number,
+  gamesLost: number,
   isWalkover: boolean,
-  points: PointsScheme,
 ): void {
-  row.played += 1;
-  row.setsWon += own.sets;
-  row.setsLost += opponent.sets;
-  row.gamesWon += own.games;
-  row.gamesLost += opponent.games;
-  row.points += own.sets * points.perSet + own.games * points.perGame;
-  if (own.sets > opponent.sets) {
+  row.setsWon += setsWon;
+  row.setsLost += setsLost;
+  row.gamesWon += gamesWon;
+  row.gamesLost += gamesLost;
+  if (setsWon > setsLost) {
     row.won += 1;
-    row.points += points.win;
-  } else if (own.sets === opponent.sets) {
+  } else if (setsWon === setsLost) {
     row.drawn += 1;
-    row.points += points.draw;
   } else {
     row.lost += 1;
     if (isWalkover) row.walkoverLosses += 1;
-    row.points += isWalkover ? points.walkoverLoss : points.loss;
   }
+}
+
+function countPoints(row: TableRow, points: PointsScheme): number {
+  return (
+    row.won * points.win +
+    row.drawn * points.draw +
+    (row.lost - row.walkoverLosses) * points.loss +
+    row.walkoverLosses * points.walkoverLoss +
+    row.setsWon * points.perSet +
+    row.gamesWon * points.perGame
+  );
 }

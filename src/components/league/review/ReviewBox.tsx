@@ -2,9 +2,13 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../../constants/theme';
+import { useEventGetter } from '../../../hooks/useEvent';
 import { createStylesHook } from '../../../hooks/useTheme';
 import {
+  describeStrength,
   formatMemberCount,
+  getEntryName,
+  getEntryPlayers,
   getParentPosition,
   isSamePosition,
   isValidBoxSize,
@@ -33,6 +37,7 @@ export function ReviewBox({
   dragHandlers,
 }: ReviewBoxProps): ReactElement {
   const styles = useStyles();
+  const getLeague = useEventGetter(league);
   const { structure, discipline } = league.config;
   const size = box.entryIds.length - (draggedId === undefined ? 0 : 1) + (isDropTarget ? 1 : 0);
   const parent = changeover.boxes.find((other) => isSamePosition(other, getParentPosition(box)));
@@ -54,7 +59,13 @@ export function ReviewBox({
       {box.entryIds.map((entryId) => (
         <ReviewRow
           key={entryId}
-          league={league}
+          getLeague={getLeague}
+          name={getEntryName(league, entryId)}
+          note={
+            league.status === 'draft'
+              ? describeStrength(getEntryPlayers(league, entryId))
+              : undefined
+          }
           entryId={entryId}
           boxId={box.id}
           move={changeover.moves.find((move) => move.entryId === entryId)}

@@ -1,18 +1,12 @@
-import type { ReactElement } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { MIN_TOUCH_SIZE, SPACING } from '../../../constants/theme';
 import { useOpenSheet } from '../../../contexts/SheetContext';
 import { createStylesHook } from '../../../hooks/useTheme';
-import {
-  describeStrength,
-  getEntryName,
-  getEntryPlayers,
-  MOVE_LABELS,
-  type League,
-  type ProposedMove,
-} from '../../../rules';
+import { MOVE_LABELS, type League, type ProposedMove } from '../../../rules';
 import { Icon, IconTile, RowLabel, Touchable } from '../../kit';
 import { MOVE_STYLES } from '../moveStyles';
 import { ReviewEntrySheet } from './ReviewEntrySheet';
@@ -25,31 +19,34 @@ interface DragHandleProps {
 }
 
 interface ReviewRowProps extends DragHandleProps {
-  league: League;
+  name: string;
+  /** Shown for an entry that has no `move`. */
+  note: string | undefined;
   /** Absent for an entry that stays in its box as expected. */
   move: ProposedMove | undefined;
   isDragged: boolean;
+  getLeague: () => League;
 }
 
-export function ReviewRow({
-  league,
+// Each edit makes a new proposal. Comparing by value re-renders only the rows that it changed.
+export const ReviewRow = memo(function ReviewRow({
   entryId,
   boxId,
+  name,
+  note,
   move,
   isDragged,
   dragHandlers,
+  getLeague,
 }: ReviewRowProps): ReactElement {
   const styles = useStyles();
   const openSheet = useOpenSheet();
-  const strength =
-    league.status === 'draft' ? describeStrength(getEntryPlayers(league, entryId)) : undefined;
-
   return (
     <View testID="review-row" style={[styles.row, isDragged && styles.dragged]}>
       <Touchable
         accessibilityHint="Choose another box, or take them out of the next period"
         onPress={() =>
-          openSheet(<ReviewEntrySheet league={league} entryId={entryId} move={move} />)
+          openSheet(<ReviewEntrySheet league={getLeague()} entryId={entryId} move={move} />)
         }
         style={styles.content}
       >
@@ -59,14 +56,14 @@ export function ReviewRow({
           <IconTile icon="person-outline" tone="neutral" />
         )}
         <RowLabel
-          title={getEntryName(league, entryId)}
-          description={move ? `${MOVE_LABELS[move.kind]} · ${move.reason}` : strength}
+          title={name}
+          description={move ? `${MOVE_LABELS[move.kind]} · ${move.reason}` : note}
         />
       </Touchable>
       <DragHandle entryId={entryId} boxId={boxId} dragHandlers={dragHandlers} />
     </View>
   );
-}
+}, isEqual);
 
 function DragHandle({ entryId, boxId, dragHandlers }: DragHandleProps): ReactElement {
   const styles = useStyles();
