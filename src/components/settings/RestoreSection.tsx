@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Button, Card, Notice, Section, Text } from '../kit';
+import { Button, Card, Section, Text } from '../kit';
 import { useRestore } from './useRestore';
 
 export function RestoreSection(): ReactElement {
-  const { error, restoreFromFile } = useRestore();
+  const { restoreFromFile } = useRestore();
   return (
     <Section title="Restore" icon="download-outline">
       <Card>
@@ -12,9 +12,6 @@ export function RestoreSection(): ReactElement {
           Move to a new phone, or go back to an earlier day. You see what a backup holds before it
           replaces anything.
         </Text>
-        {error !== undefined && (
-          <Notice tone="danger" title="Nothing was changed" message={error} />
-        )}
         <Button
           label="Restore from a backup"
           variant="secondary"

@@ -5,7 +5,7 @@ import { useConfirmation } from '../../contexts/ConfirmContext';
 import { useDatabaseQuery } from '../../hooks/useDatabaseQuery';
 import { useSave } from '../../hooks/useSave';
 import { deleteSnapshot, listSnapshots, type Snapshot } from '../../storage/backup/snapshots';
-import { Button, Card, IconButton, Notice, Row, RowLabel, Section } from '../kit';
+import { Button, Card, IconButton, Row, RowLabel, Section } from '../kit';
 import { describeCounts, formatBackupTime } from './backupText';
 import { useRestore } from './useRestore';
 
@@ -26,7 +26,7 @@ function SnapshotCard({ snapshot }: { snapshot: Snapshot }): ReactElement {
   const { events } = useClub();
   const requestConfirmation = useConfirmation();
   const saveWrite = useSave();
-  const { error, restoreFromSnapshot } = useRestore();
+  const { restoreFromSnapshot } = useRestore();
   const contents = describeCounts(snapshot);
   const time = formatBackupTime(snapshot.createdAt);
 
@@ -54,7 +54,6 @@ function SnapshotCard({ snapshot }: { snapshot: Snapshot }): ReactElement {
           onPress={confirmAndDelete}
         />
       </Row>
-      {error !== undefined && <Notice tone="danger" title="Nothing was changed" message={error} />}
       <Button
         label="Bring back"
         accessibilityLabel={`Bring back the data replaced on ${time}`}

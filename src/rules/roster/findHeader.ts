@@ -44,7 +44,7 @@ const LABEL_PATTERNS: [ColumnField, RegExp][] = [
 
 const MAX_LABEL_LENGTH = 100;
 const OTHER_PERSON = /emergency|\bkin\b|parent|guardian/i;
-const OWNER_PREFIX = /^(players?|members?|participants?|attendees?|your)(?=.{3})/;
+const OWNER_PREFIX = /^(players?|members?|participants?|attendees?|(whati?s)?your)(?=.{3})/;
 const INVERTED_SCALE = /\b(wtn|itn|world tennis number|lta rating)\b/i;
 
 export function findHeader(text: string): Header | undefined {

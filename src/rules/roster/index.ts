@@ -3,4 +3,4 @@ export * from './matchRoster';
 export * from './planImport';
 export * from './playerFields';
 export * from './readRoster';
-export type { PastedPlayer, RosterProblem, RosterReading } from './rosterReading';
+export type { RosterProblem, RosterReading } from './rosterReading';

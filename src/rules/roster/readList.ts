@@ -19,12 +19,16 @@ const MAX_UNCERTAIN_TITLES = 2;
 /** Every row may be a pair. */
 const MAX_PLAYER_COUNT = MAX_ROSTER_ROWS * 2;
 
+/** Neither the first nor the last word starts with a lower-case letter or a currency sign. */
+const CAPITALIZED_NAME = /^(?![\p{Ll}\p{Sc}])(?!.* [\p{Ll}\p{Sc}]\S*$)/u;
+
 export function readList(text: string): RosterReading {
   const lines = splitListLines(text, MAX_PREAMBLE_ROWS + MAX_ROSTER_ROWS + 1);
   const preambleLength = getPreambleLength(lines);
   const excessLine = lines[preambleLength + MAX_ROSTER_ROWS];
   if (excessLine) return refuseLongRoster(excessLine.line);
 
+  const readItem = hasMarkers(lines) ? readMarkedListItem : readListItem;
   const readings: RosterReading[] = [];
   let sectionFields: Partial<PastedPlayer> = {};
   let playerCount = 0;
@@ -35,7 +39,7 @@ export function readList(text: string): RosterReading {
     const item = headingFields ? { ...listLine, text: rest.join(':').trim() } : listLine;
     const isTitle =
       !headingFields && (index < preambleLength || (!item.hasMarker && item.text.endsWith(':')));
-    const { players, problems } = isTitle ? readTitle(item) : readListItem(item);
+    const { players, problems } = isTitle ? readTitle(item) : readItem(item);
 
     // Any other heading ends a gender's section. Reserves stay reserves until a known heading.
     const endsGenderSection = sectionFields.gender && !item.hasMarker && players.length === 0;
@@ -54,13 +58,25 @@ export function readList(text: string): RosterReading {
 /** The number of title lines above the first item of a numbered or bulleted list. */
 function getPreambleLength(lines: ListLine[]): number {
   const preamble = takeWhile(lines, (line) => !line.hasMarker);
-  const isMarkedList = lines.filter((line) => line.hasMarker).length > 1;
-  if (!isMarkedList || preamble.length > MAX_PREAMBLE_ROWS) return 0;
+  if (!hasMarkers(lines) || preamble.length > MAX_PREAMBLE_ROWS) return 0;
 
   const isPlainList =
     preamble.filter(({ text }) => !isCertainTitle(text)).length > MAX_UNCERTAIN_TITLES ||
     preamble.some(({ text }) => parseSectionHeading(text)?.exclusionReason);
   return isPlainList ? 0 : preamble.length;
+}
+
+function hasMarkers(lines: ListLine[]): boolean {
+  return lines.filter((line) => line.hasMarker).length > 1;
+}
+
+/** In a marked list, a line without a marker is either a late addition or a closing remark. */
+function readMarkedListItem(item: ListLine): RosterReading {
+  const reading = readListItem(item);
+  if (item.hasMarker || reading.players.every(({ name }) => CAPITALIZED_NAME.test(name)))
+    return reading;
+  const message = `${quoteText(item.text)} looks like a remark, so it was left out. If it is a player, put a dash before it.`;
+  return createReading(item.line, [], [message]);
 }
 
 function isCertainTitle(text: string): boolean {

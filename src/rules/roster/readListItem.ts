@@ -15,6 +15,8 @@ import type { PastedPlayer, RosterReading } from './rosterReading';
 
 /** A semicolon, a comma that is not decimal, "v" or the next item's number, outside brackets. */
 const ITEM_SEPARATOR = /(?:;|(?<!\d),|,(?!\d)| vs?\.? | \d{1,3}[.)] (?=\p{Lu}))(?![^()]{0,80}\))/u;
+/** An email program's `"Reid, Ann"`. */
+const QUOTED_SURNAME_FIRST = /"([^",]{1,60}), ([^",]{1,60})"/g;
 const ITEM_LABEL = /^(team|pair|court|box|group) \w{1,2} ?[:–-] ?/i;
 const FINAL_PUNCTUATION = /(?<=\p{Ll}{3})[.!]{1,3}$/u;
 const BRACKETED_ANNOTATION = /[([]([^()[\]]*)[)\]](?= |$)/g;
@@ -30,6 +32,7 @@ const MAX_LOWERCASE_WORDS = 4;
 export function readListItem({ line, text, hasMarker }: ListLine): RosterReading {
   const parts = text
     .replace(ITEM_LABEL, '')
+    .replace(QUOTED_SURNAME_FIRST, '$2 $1')
     .replace(FINAL_PUNCTUATION, '')
     .split(ITEM_SEPARATOR, MAX_ROSTER_ROWS + 1);
   if (parts.length > MAX_ROSTER_ROWS) return refuseLongRoster(line);

@@ -2,6 +2,7 @@ import { findHeader } from './findHeader';
 import { splitListLines, stripSenders } from './listLines';
 import { readList } from './readList';
 import { readTableWithHeader, readTableWithoutHeader } from './readTable';
+import { restoreTabs } from './restoreTabs';
 import {
   MAX_PREAMBLE_ROWS,
   MAX_ROSTER_ROWS,
@@ -34,7 +35,7 @@ export function readRoster(text: string): RosterReading {
   );
   if (excessIndex !== -1) return refuseLongRoster(excessIndex + 1);
 
-  const cleanText = stripSenders(lines.join('\n'));
+  const cleanText = stripSenders(restoreTabs(lines).join('\n'));
   const header = findHeader(cleanText);
   if (header) return readTableWithHeader(cleanText, header);
   if (isMarkedList(cleanText)) return readList(cleanText);

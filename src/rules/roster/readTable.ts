@@ -91,11 +91,20 @@ export function readTableWithoutHeader(text: string): RosterReading | undefined 
 }
 
 function isTabular(text: string, delimiter: string): boolean {
-  const rows = splitRows(text, delimiter, MAX_PREAMBLE_ROWS);
-  // One row without a gender is a list on one line: "Ann, Bea, Cat".
-  if (delimiter !== '\t' && rows.length === 1 && !getAt(rows, 0).cells.some(parseGender))
+  // Punctuation after a greeting, a title or a label such as "Ladies:" does not separate columns.
+  const rows = splitRows(text, delimiter, MAX_PREAMBLE_ROWS).filter(
+    ({ cells: [firstCell = ''] }) =>
+      delimiter === '\t' || !(isChatText(firstCell) || firstCell.includes(': ')),
+  );
+  // One row of nothing but names is a list on one line: "Ann, Bea, Cat".
+  if (delimiter !== '\t' && rows.length === 1 && !getAt(rows, 0).cells.some(isDetailCell))
     return false;
   return (
     isMajority(rows, (row) => row.cells.length > 1) && rows.some((row) => countFilledCells(row) > 1)
   );
+}
+
+/** Whether the whole of `cell` is a gender, a phone number, a date or an email address. */
+function isDetailCell(cell: string): boolean {
+  return parseGender(cell) !== undefined || /^([\d +/-]{8,}|[^ @]+@\S+)$/.test(cell);
 }

@@ -19,7 +19,7 @@ import { getCell, type TableRow } from './splitRows';
 
 const SURNAME_FIRST = /^([^,]+), ?(?!(?:jn?r|sn?r|ii|iii)\.?$)([^, ][^,]*)$/i;
 const FOOTER_LABEL =
-  /^(((grand |sub)?totals?|count|average|page \d|exported|generated|printed)\b|\d+ (members|players|rows|records)\b|(notes?|source):)/i;
+  /^(((grand |sub)?totals?|count(?! [a-z])|average|page \d|exported|generated|printed)\b|\d+ (members|players|rows|records)\b|(notes?|source):)/i;
 
 interface TableLayout {
   columns: ColumnIndexes;

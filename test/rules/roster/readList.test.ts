@@ -84,13 +84,22 @@ test('the "and" that ends a list does not make a pair', () => {
   ]);
 });
 
+test.each([
+  'Hi all, here is the list\nAnn Reid, Bea, Cat Lin, Di',
+  'Court 1: Ann Reid, Bea\nCourt 2: Cat Lin, Di',
+  'Playing: Ann Reid, Bea\nLadies: Cat Lin, Di',
+])('does not take the commas in %j for columns', (text) => {
+  expect(readNames(text)).toEqual(['Ann Reid', 'Bea', 'Cat Lin', 'Di']);
+});
+
 test('a partner who is not yet known leaves a single player', () => {
   expect(readRoster('Ann Reid / TBC').players).toEqual([{ name: 'Ann Reid' }]);
 });
 
 test.each([
   ['Ann Reid (F)', { gender: 'f' }],
-  ['Ann Reid F', { name: 'Ann Reid F' }],
+  ['Ann Reid F', { gender: 'f' }],
+  ['Ann F', { name: 'Ann F' }],
   ['1. Ann Reid - lady, level 6', { gender: 'f', level: 6 }],
   ['Ann Reid (F, rating 4,25)', { gender: 'f', rating: 4.25 }],
   ['Ann Reid?', { exclusionReason: 'Marked “?” in the list' }],
@@ -168,6 +177,23 @@ test.each(['*Reserves*\n1. Cat Lin', 'Reserves: Cat Lin'])(
     ]);
   },
 );
+
+test.each(['Balls provided', '£5 each'])(
+  'leaves out the remark %s below a numbered list',
+  (remark) => {
+    expect(readRoster(`1. Ann Reid\n2. Bea Shah\n${remark}`)).toEqual({
+      players: ANN_AND_BEA,
+      problems: [{ line: 3, message: expect.stringContaining('looks like a remark') }],
+    });
+  },
+);
+
+test('reads an email’s recipients', () => {
+  expect(readNames('Ann Reid <ann@example.com>; "Shah, Bea" <bea@example.com>')).toEqual([
+    'Ann Reid',
+    'Bea Shah',
+  ]);
+});
 
 test('reads plain names above numbered reserves', () => {
   expect(readNames('Ann\nBea\nReserves\n1. Cat\n2. Di')).toEqual(['Ann', 'Bea', 'Cat', 'Di']);

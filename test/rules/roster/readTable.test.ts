@@ -32,6 +32,11 @@ test.each([
     '\tName\tGender\tLevel\tRating\n1\tAnn Reid\tF\t6\t7.5\n2\tTom Bell\tM\t4\t5',
   ],
   [
+    'a sign-up form’s questions',
+    'What is your name?,Your gender,What’s your level?,Rating\nAnn Reid,F,6,7.5\nTom Bell,M,4,5',
+  ],
+  ['spaces for tabs', 'Name Gender Level Rating\nAnn Reid F 6 7.5\nTom Bell    Male   4  5 '],
+  [
     'a repeated header',
     'Name,Gender,Level,Rating\nAnn Reid,F,6,7.5\nName,Gender,Level,Rating\nTom Bell,M,4,5',
   ],
@@ -186,7 +191,10 @@ describe('without a header', () => {
     expect(readRoster(text).players).toEqual([{ name: 'Ann Reid' }, { name: 'Tom Bell' }]);
   });
 
-  test('does not join the cells of a single row into one name', () => {
-    expect(readRoster('Ann Reid\tJohn Reid\tAsthma').players).toEqual([{ name: 'Ann Reid' }]);
-  });
+  test.each(['Ann Reid\tJohn Reid\tAsthma', 'Ann Reid,John Reid,07700 900123'])(
+    'reads one player from the single row %j',
+    (text) => {
+      expect(readRoster(text).players).toEqual([{ name: 'Ann Reid' }]);
+    },
+  );
 });

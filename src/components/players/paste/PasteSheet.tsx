@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { useClub } from '../../../contexts/ClubContext';
 import { useCurrentSheet, useOpenSheet } from '../../../contexts/SheetContext';
@@ -32,6 +32,8 @@ export function PasteSheet({ roster, target }: PasteSheetProps): ReactElement {
     const reading = readRoster(text);
     const [problem] = reading.problems;
     if (reading.players.length === 0) {
+      // On a small phone the keyboard would cover the error below the field.
+      Keyboard.dismiss();
       return setError(
         problem ? `Line ${problem.line}: ${problem.message}` : 'Paste or type at least one name.',
       );

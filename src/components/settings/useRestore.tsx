@@ -1,22 +1,20 @@
-import { useState } from 'react';
-
 import { useClub } from '../../contexts/ClubContext';
 import { useConfirmation } from '../../contexts/ConfirmContext';
 import { useServices } from '../../contexts/ServicesContext';
+import { useOpenSheet } from '../../contexts/SheetContext';
 import { useToasts } from '../../contexts/ToastContext';
 import { useSave } from '../../hooks/useSave';
 import { readBackup, validateBackupSize } from '../../storage/backup/readBackup';
 import { restoreBackup } from '../../storage/backup/restoreBackup';
 import { loadClubCounts, loadSnapshotJson } from '../../storage/backup/snapshots';
 import { createRestoreWarning, describeCounts, getBackupCounts } from './backupText';
+import { RestoreErrorSheet } from './RestoreErrorSheet';
 
 const UNREADABLE_FILE_MESSAGE =
   'This file could not be read as a backup. Check that it is the right file and has finished downloading.';
 const UNREADABLE_SNAPSHOT_MESSAGE = 'This data could not be read. Restart the app and try again.';
 
 interface Restore {
-  /** Why the last attempt was refused. */
-  error?: string;
   restoreFromFile: () => Promise<void>;
   restoreFromSnapshot: (snapshotId: number) => Promise<void>;
 }
@@ -28,12 +26,12 @@ export function useRestore(): Restore {
   const { showMessage } = useToasts();
   const requestConfirmation = useConfirmation();
   const saveWrite = useSave();
-  const [error, setError] = useState<string>();
+  const openSheet = useOpenSheet();
+  const showError = (message: string): void => openSheet(<RestoreErrorSheet message={message} />);
 
   async function restoreText(text: string, snapshotId?: number): Promise<void> {
     const backup = readBackup(text);
-    setError(backup.ok ? undefined : backup.message);
-    if (!backup.ok) return;
+    if (!backup.ok) return showError(backup.message);
 
     const currentCounts = await club.database.read(loadClubCounts);
     const warning = createRestoreWarning(backup, currentCounts, snapshotId !== undefined);
@@ -47,7 +45,7 @@ export function useRestore(): Restore {
     const file = await files.pickFile();
     if (!file) return;
     const refusal = validateBackupSize(file.byteCount);
-    if (refusal) setError(refusal.message);
+    if (refusal) showError(refusal.message);
     else await restoreText(await file.readText());
   }
 
@@ -58,8 +56,8 @@ export function useRestore(): Restore {
 
   return {
     error,
-    restoreFromFile: () => pickAndRestore().catch(() => setError(UNREADABLE_FILE_MESSAGE)),
+    restoreFromFile: () => pickAndRestore().catch(() => showError(UNREADABLE_FILE_MESSAGE)),
     restoreFromSnapshot: (snapshotId) =>
-      loadAndRestore(snapshotId).catch(() => setError(UNREADABLE_SNAPSHOT_MESSAGE)),
+      loadAndRestore(snapshotId).catch(() => showError(UNREADABLE_SNAPSHOT_MESSAGE)),
   };
 }
