@@ -55,7 +55,6 @@ export function useRestore(): Restore {
   }
 
   return {
-    error,
     restoreFromFile: () => pickAndRestore().catch(() => showError(UNREADABLE_FILE_MESSAGE)),
     restoreFromSnapshot: (snapshotId) =>
       loadAndRestore(snapshotId).catch(() => showError(UNREADABLE_SNAPSHOT_MESSAGE)),
