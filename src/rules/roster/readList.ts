@@ -22,6 +22,9 @@ const MAX_PLAYER_COUNT = MAX_ROSTER_ROWS * 2;
 /** Neither the first nor the last word starts with a lower-case letter or a currency sign. */
 const CAPITALIZED_NAME = /^(?![\p{Ll}\p{Sc}])(?!.* [\p{Ll}\p{Sc}]\S*$)/u;
 
+const TITLE_PUNCTUATION = /[:!]$/;
+const DATE_OR_TIME = /\b20\d\d\b|\d[:/]\d|\d(st|nd|rd|th)\b/;
+
 export function readList(text: string): RosterReading {
   const lines = splitListLines(text, MAX_PREAMBLE_ROWS + MAX_ROSTER_ROWS + 1);
   const preambleLength = getPreambleLength(lines);
@@ -80,7 +83,7 @@ function readMarkedListItem(item: ListLine): RosterReading {
 }
 
 function isCertainTitle(text: string): boolean {
-  return isChatText(text) || /[\d:!?]/.test(text);
+  return isChatText(text) || TITLE_PUNCTUATION.test(text) || DATE_OR_TIME.test(text);
 }
 
 /** Skips a title, and reports it only if it could be a name. */

@@ -1,8 +1,7 @@
 // Reads one item of a chat list: a name, a pair or several names, each with optional annotations.
-import { normalizeName } from '../common';
+import { parseAnnotation, splitAnnotations } from './annotations';
 import { isChatText, isSentence, type ListLine } from './listLines';
-import { getPastedNameError, hasLetter, parseGender, splitPartners } from './pastedValues';
-import { parseLevel, parseRating } from './playerFields';
+import { getPastedNameError, hasLetter, splitPartners } from './pastedValues';
 import {
   createReading,
   markPair,
@@ -15,21 +14,18 @@ import type { PastedPlayer, RosterReading } from './rosterReading';
 
 /** A semicolon, a comma that is not decimal, "v" or the next item's number, outside brackets. */
 const ITEM_SEPARATOR = /(?:;|(?<!\d),|,(?!\d)| vs?\.? | \d{1,3}[.)] (?=\p{Lu}))(?![^()]{0,80}\))/u;
+
 /** An email program's `"Reid, Ann"`. */
 const QUOTED_SURNAME_FIRST = /"([^",]{1,60}), ([^",]{1,60})"/g;
 const ITEM_LABEL = /^(team|pair|court|box|group) \w{1,2} ?[:–-] ?/i;
 const FINAL_PUNCTUATION = /(?<=\p{Ll}{3})[.!]{1,3}$/u;
-const BRACKETED_ANNOTATION = /[([]([^()[\]]*)[)\]](?= |$)/g;
-
-/** Starts a trailing annotation: a dash, a colon, "+1", an email, or a number unlike "Dave 2". */
-const ANNOTATION_START =
-  / [-–—] ?|[-–—:] | ?(?=\+ ?\d)| (?=\S{1,64}@\w)| (?=(?:level|rating|from|until|till|after|at) \d|£|\d(?!\d{0,3}$))| (?=(?:paid|maybe|tbc)$)/i;
-const CONFIRMATION_MARKS = /[✅✔✓☑👍][\ufe0f\p{Emoji_Modifier}]?/gu;
 const WITHDRAWAL_MARKS = /^~(?=.+~$)|(?<=.)~$|[❌✖🚫]\ufe0f?/gu;
+const SINGLE_WORD = /^[^ /&]+$/;
 const NAME_PARTICLES = /^(al|bin|d[aeiou]|de[lnr]|della|dos|el|l[ae]|ter|v[ao]n|y)$/;
 const MAX_LOWERCASE_WORDS = 4;
 
-export function readListItem({ line, text, hasMarker }: ListLine): RosterReading {
+export function readListItem(listLine: ListLine): RosterReading {
+  const { line, text } = listLine;
   const parts = text
     .replace(ITEM_LABEL, '')
     .replace(QUOTED_SURNAME_FIRST, '$2 $1')
@@ -38,35 +34,26 @@ export function readListItem({ line, text, hasMarker }: ListLine): RosterReading
   if (parts.length > MAX_ROSTER_ROWS) return refuseLongRoster(line);
 
   const items = attachAnnotations(parts.map((part) => part.trim()).filter(Boolean));
-  const leadingName = splitAnnotations(items[0] ?? '').name;
-  if (isSentence(leadingName) || countLowercaseWords(leadingName) > MAX_LOWERCASE_WORDS) {
-    return createReading(
-      line,
-      [],
-      [`${quoteText(text)} does not look like a name, so it was left out.`],
-    );
-  }
-  if (!hasMarker && isChatText(leadingName)) {
-    return createReading(
-      line,
-      [],
-      [
-        `${quoteText(text)} looks like a title, so it was left out. If it is a player, put a dash before it.`,
-      ],
-    );
-  }
-  if (items.length === 2 && items.every((item) => /^[^ /&]+$/.test(item))) {
-    return createReading(
-      line,
-      [],
-      [
-        `${quoteText(text)} could be one player or two, so it was left out. Write the first name first, or one player a line.`,
-      ],
-    );
-  }
+  const error = getItemError(listLine, items);
+  if (error) return createReading(line, [], [error]);
   return mergeReadings(
     items.map((item, index) => markPair(readPartners(item, line), `${line}.${index}`)),
   );
+}
+
+/** Returns the message for a line that is conversation or a title, or whose `items` are ambiguous. */
+function getItemError({ text, hasMarker }: ListLine, items: string[]): string | undefined {
+  const leadingName = splitAnnotations(items[0] ?? '').name;
+  if (isSentence(leadingName) || countLowercaseWords(leadingName) > MAX_LOWERCASE_WORDS) {
+    return `${quoteText(text)} does not look like a name, so it was left out.`;
+  }
+  if (!hasMarker && isChatText(leadingName)) {
+    return `${quoteText(text)} looks like a title, so it was left out. If it is a player, put a dash before it.`;
+  }
+  if (items.length === 2 && items.every((item) => SINGLE_WORD.test(item))) {
+    return `${quoteText(text)} could be one player or two, so it was left out. Write the first name first, or one player a line.`;
+  }
+  return undefined;
 }
 
 /** Joins each part that is not a name, such as "F" or "arriving late", to the name before it. */
@@ -107,13 +94,10 @@ function readPlayer(
   sharedFields: Partial<PastedPlayer>,
 ): RosterReading {
   const { name, annotations } = splitAnnotations(text);
-  const error = getPastedNameError(name || text);
-  if (error || !name)
-    return createReading(
-      line,
-      [],
-      [error ?? `${quoteText(text)} has no name, so it was left out.`],
-    );
+  const error = name
+    ? getPastedNameError(name)
+    : `${quoteText(text)} has no name, so it was left out.`;
+  if (error) return createReading(line, [], [error]);
 
   const player: PastedPlayer = { name, ...sharedFields };
   const unreadAnnotations: string[] = [];
@@ -124,38 +108,6 @@ function readPlayer(
   }
   const message = `${quoteText(unreadAnnotations.join(', '))} was left off the name ${quoteText(name)}.`;
   return createReading(line, [player], unreadAnnotations.length > 0 ? [message] : []);
-}
-
-function splitAnnotations(text: string): { name: string; annotations: string[] } {
-  const cleanText = normalizeName(text.replace(CONFIRMATION_MARKS, ' ')).replace(
-    /(?<=[^?] ?)\?{1,3}$/,
-    ' (?)',
-  );
-  const bracketedTexts = Array.from(cleanText.matchAll(BRACKETED_ANNOTATION), (match) => match[1]);
-  const remainder = normalizeName(cleanText.replace(BRACKETED_ANNOTATION, ' '));
-  const nameLength = ANNOTATION_START.exec(remainder)?.index ?? remainder.length;
-  const annotations = [...bracketedTexts, remainder.slice(nameLength)]
-    .flatMap((annotation = '') => annotation.split(/, | [-–—] /))
-    .map((annotation) => annotation.replace(/^[ :–—-]+/, ''))
-    .filter(Boolean);
-  // WhatsApp prefixes a mention with "@", and the name of an unsaved contact with "~".
-  return {
-    name: normalizeName(remainder.slice(0, nameLength).replace(/^[@~ ]+/, '')),
-    annotations,
-  };
-}
-
-/** Reads "F", "level 6", "rating 4.25" or "maybe". An unlabelled number could be a time or a fee. */
-function parseAnnotation(text: string): Partial<PastedPlayer> | undefined {
-  const gender = parseGender(text);
-  if (gender) return { gender };
-  if (/^(\?|maybe|tbc|reserve|sub|out|injured|cancelled)$/i.test(text)) {
-    return { exclusionReason: `Marked ${quoteText(text)} in the list` };
-  }
-  const level = parseLevel(/^level:? ?(.+)/i.exec(text)?.[1] ?? '').value;
-  if (level !== undefined) return { level };
-  const rating = parseRating(/^(?:rating|utr|dupr|ntrp):? ?(.+)/i.exec(text)?.[1] ?? '').value;
-  return rating === undefined ? undefined : { rating };
 }
 
 function countLowercaseWords(text: string): number {

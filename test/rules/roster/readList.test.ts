@@ -158,11 +158,14 @@ test('a few markers in a plain list do not make titles of the names above them',
   expect(readNames('Ann\nBea\nCat\n- Di\n- Eve')).toEqual(['Ann', 'Bea', 'Cat', 'Di', 'Eve']);
 });
 
-test('reports a possible name above a numbered list', () => {
-  expect(readRoster('Cat Lin\n1. Ann Reid\n2. Bea Shah').problems).toEqual([
-    { line: 1, message: '“Cat Lin” is above the list, so it was taken as a title.' },
-  ]);
-});
+test.each(['Cat Lin', 'Cat Lin +1'])(
+  'reports the possible name %s above a numbered list',
+  (text) => {
+    expect(readRoster(`${text}\n1. Ann Reid\n2. Bea Shah`).problems).toEqual([
+      { line: 1, message: `“${text}” is above the list, so it was taken as a title.` },
+    ]);
+  },
+);
 
 test('reads a name that was added below a numbered list without a number', () => {
   expect(readNames('1. Ann Reid\n2. Bea Shah\nCat Lin')).toContain('Cat Lin');
