@@ -47,6 +47,7 @@ export const PRIVACY_SECTIONS: PolicySection[] = [
     icon: 'trash-outline',
     paragraphs: [
       'You can edit any player and delete any event. A player who is in an event can be archived, and can be deleted once those events are deleted.',
+      'When you restore a backup, the data it replaces is kept under Replaced data in Settings, where you can delete it. A copy of a PDF or backup file stays in the app’s temporary storage until the phone clears it.',
       'Deleting the app deletes everything it keeps on your phone. Backups, and anything you have shared, stay where they are until you delete them there.',
     ],
   },
