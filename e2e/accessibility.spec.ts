@@ -26,13 +26,21 @@ async function listSeriousViolations(page) {
 }
 
 function listSmallTargets(page) {
-  return page.locator('[role=button], [role=radio], [role=checkbox], [role=tab]').evaluateAll(
-    (targets, minSize) =>
-      targets
-        .filter((target) => target.offsetWidth > 0 && Math.min(target.offsetWidth, target.offsetHeight) < minSize)
-        .map((target) => `${target.ariaLabel ?? target.textContent}: ${target.offsetWidth}×${target.offsetHeight}`),
-    MIN_TOUCH_SIZE,
-  );
+  return page
+    .locator('[role=button], [role=radio], [role=checkbox], [role=tab]')
+    .evaluateAll(
+      (targets, minSize) =>
+        targets
+          .filter(
+            (target) =>
+              target.offsetWidth > 0 && Math.min(target.offsetWidth, target.offsetHeight) < minSize,
+          )
+          .map(
+            (target) =>
+              `${target.ariaLabel ?? target.textContent}: ${target.offsetWidth}×${target.offsetHeight}`,
+          ),
+      MIN_TOUCH_SIZE,
+    );
 }
 
 async function checkScreen(page, name) {

@@ -29,8 +29,8 @@ async function readClub(page) {
   await pressButton(page, 'Earlier period');
   await expect(page.getByText('14 Nov – 25 Dec 2026')).toBeVisible();
   const firstPeriod = [
-    await getBoxCard(page, 'Box 1').getAttribute('aria-label'),
-    await getBoxCard(page, 'Box 2').getAttribute('aria-label'),
+    await getBoxCard(page, 'Box 1').getByRole('img').getAttribute('aria-label'),
+    await getBoxCard(page, 'Box 2').getByRole('img').getAttribute('aria-label'),
   ];
   await pressButton(page, 'Back');
   return { roster, draw, firstPeriod };

@@ -129,6 +129,7 @@ test.describe('a closed period', () => {
   test('is read-only after 49 hours', async ({ page }) => {
     await setClock(page, '2027-01-11T11:00:00Z');
 
-    await expect(page.getByRole('button', { name: 'B2 beat B3 6–4 6–3' }).first()).toBeDisabled();
+    await expect(page.getByRole('img', { name: 'B2 beat B3 6–4 6–3' }).first()).toBeVisible();
+    await expect(page.getByRole('button', { name: 'B2 beat B3 6–4 6–3' })).toHaveCount(0);
   });
 });

@@ -3,7 +3,7 @@ import { chooseOption, openApp, openTab, pressButton, seedPlayers } from './supp
 import { expect, test } from './support/fixtures';
 
 async function pasteList(page, text) {
-  await pressButton(page, 'Paste a list');
+  await pressButton(page, /^Paste a list/);
   await page.getByLabel('List of players').fill(text);
   await pressButton(page, 'Check the list');
 }

@@ -8,8 +8,7 @@ const COLD_BUNDLE_TIMEOUT_MS = 600_000;
 export default async function compileBundle(config) {
   const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS);
   const page = await browser.newPage();
-  page.setDefaultTimeout(COLD_BUNDLE_TIMEOUT_MS);
-  await page.goto(config.projects[0].use.baseURL);
-  await page.getByText('No events yet').waitFor();
+  await page.goto(config.projects[0].use.baseURL, { timeout: COLD_BUNDLE_TIMEOUT_MS });
+  await page.getByText('No events yet').waitFor({ timeout: 120_000 });
   await browser.close();
 }

@@ -15,7 +15,7 @@ export function getReviewBox(page, boxName) {
 export async function expectBoxes(page, namesByBox) {
   for (const [boxName, expectedNames] of Object.entries(namesByBox)) {
     const listNames = async () => {
-      const label = await getBoxCard(page, boxName).getAttribute('aria-label');
+      const label = await getBoxCard(page, boxName).getByRole('img').getAttribute('aria-label');
       return label
         .split('. ')
         .slice(1)

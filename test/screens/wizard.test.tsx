@@ -45,8 +45,8 @@ test('a doubles player with no partner is named', async () => {
 test('a manual pair replaces the automatic one', async () => {
   await enterPlayers(8, ['Doubles']);
   await pressElement('tab', 'Pairs (4)');
-  await pressButtons('Choose a partner for Amara Okafor', 'Tom Reid', 'Next');
-  expect(screen.getByLabelText('Unseed Amara Okafor / Tom Reid, seed 1')).toBeOnTheScreen();
+  await pressButtons('Amara Okafor', 'Tom Reid', 'Next');
+  expect(screen.getByText('Amara Okafor / Tom Reid')).toBeOnTheScreen();
 });
 
 test('a compass with 6 entries offers consolation in one tap', async () => {

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { RADII, SPACING, TONES } from '../../constants/theme';
 import { createStylesHook, usePalette } from '../../hooks/useTheme';
-import { Icon, Row, Text, Touchable } from '../kit';
+import { Icon, Row, Text, TouchableFigure } from '../kit';
 import type { MatchCardModel } from './matchCardModel';
 import { SideRow } from './SideRow';
 
@@ -48,15 +48,14 @@ export const MatchCard = memo(function MatchCard({ model, onPress }: MatchCardPr
 
   if (!onPress) return <View style={style}>{content}</View>;
   return (
-    <Touchable
+    <TouchableFigure
       testID={id}
-      aria-label={model.accessibilityLabel}
-      disabled={!model.isPressable}
-      onPress={() => onPress(id)}
+      description={model.accessibilityLabel}
+      onPress={model.isPressable ? () => onPress(id) : undefined}
       style={style}
     >
       {content}
-    </Touchable>
+    </TouchableFigure>
   );
 }, isEqual);
 

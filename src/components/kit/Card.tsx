@@ -3,9 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Surface } from 'react-native-paper';
 
 import { RADII, SPACING, TONES, type Tone } from '../../constants/theme';
-import type { PressHandler } from '../../hooks/useExclusivePress';
 import { createStylesHook, usePalette } from '../../hooks/useTheme';
-import { Touchable } from './Touchable';
 
 interface CardProps {
   children: ReactNode;
@@ -15,22 +13,11 @@ interface CardProps {
   flush?: boolean;
   /** Uses the inset colour, for a card inside a sheet or another card. */
   inset?: boolean;
-  onPress?: PressHandler;
-  accessibilityLabel?: string;
   testID?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({
-  children,
-  tone,
-  flush,
-  inset,
-  onPress,
-  accessibilityLabel,
-  testID,
-  style,
-}: CardProps): ReactElement {
+export function Card({ children, tone, flush, inset, testID, style }: CardProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const contentStyle = [
@@ -45,13 +32,7 @@ export function Card({
       testID={testID}
       style={[styles.card, inset ? styles.inset : styles.raised, style]}
     >
-      {onPress ? (
-        <Touchable aria-label={accessibilityLabel} onPress={onPress} style={contentStyle}>
-          {children}
-        </Touchable>
-      ) : (
-        <View style={contentStyle}>{children}</View>
-      )}
+      <View style={contentStyle}>{children}</View>
     </Surface>
   );
 }

@@ -24,7 +24,7 @@ export interface ListRowProps {
   /** Controls after the row's touch target. */
   actions?: ReactNode;
   onPress?: PressHandler;
-  accessibilityLabel?: string;
+  accessibilityHint?: string;
 }
 
 export function ListRow({
@@ -37,7 +37,7 @@ export function ListRow({
   trailing,
   actions,
   onPress,
-  accessibilityLabel,
+  accessibilityHint,
 }: ListRowProps): ReactElement {
   const content = (
     <>
@@ -65,7 +65,7 @@ export function ListRow({
         <Touchable
           role={checked === undefined ? 'button' : 'checkbox'}
           aria-checked={checked}
-          aria-label={accessibilityLabel}
+          accessibilityHint={accessibilityHint}
           onPress={onPress}
           style={contentStyle}
         >

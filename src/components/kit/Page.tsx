@@ -7,13 +7,13 @@ import { MAX_CONTENT_WIDTH, RADII, SPACING } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/useTheme';
 import { Column } from './Layout';
 
+// `tabIndex` lets a hardware keyboard scroll a page that has no controls.
+const SCROLL_PROPS = { keyboardShouldPersistTaps: 'handled', tabIndex: 0 } as const;
+
 export function Page({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, styles.sections]}
-    >
+    <ScrollView {...SCROLL_PROPS} contentContainerStyle={[styles.content, styles.sections]}>
       {children}
     </ScrollView>
   );
@@ -85,7 +85,7 @@ export function ListPage<Item>({
       ListEmptyComponent={empty}
       initialNumToRender={14}
       windowSize={7}
-      keyboardShouldPersistTaps="handled"
+      {...SCROLL_PROPS}
       contentContainerStyle={styles.content}
       {...listProps}
     />

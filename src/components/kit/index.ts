@@ -32,3 +32,4 @@ export * from './Text';
 export * from './TextField';
 export * from './TimeField';
 export * from './Touchable';
+export * from './TouchableFigure';

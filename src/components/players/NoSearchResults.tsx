@@ -4,6 +4,6 @@ import { Notice } from '../kit';
 
 export function NoSearchResults({ query }: { query: string }): ReactElement {
   const message =
-    query.trim() === '' ? 'There is nobody to show here yet.' : `Nobody matches “${query.trim()}”.`;
+    query.trim() === '' ? 'There are no players to list yet.' : `Nobody matches “${query.trim()}”.`;
   return <Notice tone="neutral" icon="search" message={message} />;
 }

@@ -61,7 +61,6 @@ function Roster({ players }: { players: Player[] }): ReactElement {
             icon="clipboard-outline"
             title="Paste a list"
             description="Add everyone at once, from a chat message or a spreadsheet."
-            accessibilityLabel="Paste a list"
             trailing={<Icon name="chevron-forward" color="outline" />}
             onPress={openPaste}
           />

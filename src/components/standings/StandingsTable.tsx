@@ -1,6 +1,5 @@
 import { upperFirst } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import {
   MAX_BAR_FONT_SCALE,
@@ -18,7 +17,7 @@ import {
   type Sport,
   type TableRow,
 } from '../../rules';
-import { Card, Column, Icon, Row, Text, Touchable, type IconName } from '../kit';
+import { Card, Column, Icon, Row, Text, TouchableFigure, type IconName } from '../kit';
 
 export interface TableZone {
   /** "Goes up" or "Qualifies", for screen readers. */
@@ -110,14 +109,14 @@ function TableLine({
     remark,
     zone?.label,
   ];
-  const lineProps = {
-    testID: 'standings-row',
-    'aria-label': label.filter(Boolean).join(', '),
-    style: [styles.line, zone && { backgroundColor: palette[TONES[zone.tone].background] }],
-  };
 
-  const content = (
-    <>
+  return (
+    <TouchableFigure
+      testID="standings-row"
+      description={label.filter(Boolean).join(', ')}
+      onPress={onPress && (() => onPress(row.entryId))}
+      style={[styles.line, zone && { backgroundColor: palette[TONES[zone.tone].background] }]}
+    >
       <Column gap="none" style={styles.position}>
         <Text variant="small" weight="bold" tabular maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
           {position ?? '–'}
@@ -158,17 +157,7 @@ function TableLine({
       >
         {row.points}
       </Text>
-    </>
-  );
-
-  return onPress ? (
-    <Touchable {...lineProps} onPress={() => onPress(row.entryId)}>
-      {content}
-    </Touchable>
-  ) : (
-    <View {...lineProps} accessible role="group">
-      {content}
-    </View>
+    </TouchableFigure>
   );
 }
 

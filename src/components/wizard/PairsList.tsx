@@ -46,7 +46,7 @@ export function PairsList({ draft, roster, updateDraft }: StepProps): ReactEleme
         key={player.id}
         title={player.name}
         description={describePlayer(player)}
-        accessibilityLabel={`Choose a partner for ${player.name}`}
+        accessibilityHint="Chooses their partner"
         trailing={<Icon name="swap-horizontal" />}
         onPress={() => choosePartner(player)}
       />
@@ -80,7 +80,7 @@ export function PairsList({ draft, roster, updateDraft }: StepProps): ReactEleme
           {entry.isManualPair && (
             <Button
               label="Paired by you. Unpair"
-              accessibilityLabel={`Unpair ${entry.name}`}
+              accessibilityLabel={`Paired by you. Unpair ${entry.name}`}
               variant="text"
               icon="link"
               onPress={() => updateDraft({ manualPairs: listPairsWithout(entry.players) })}

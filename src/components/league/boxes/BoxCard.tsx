@@ -11,7 +11,7 @@ import {
   type BoxTable,
   type League,
 } from '../../../rules';
-import { Card, Column, Icon, Row, Text } from '../../kit';
+import { Card, Column, Icon, Row, Text, TouchableFigure } from '../../kit';
 import type { TableZone } from '../../standings/StandingsTable';
 
 interface BoxCardProps {
@@ -37,51 +37,52 @@ export function BoxCard({ league, table, zones, onPress }: BoxCardProps): ReactE
   );
 
   return (
-    <Card
-      flush
-      onPress={onPress}
-      accessibilityLabel={[`${box.name}, ${summary}`, ...rowLabels].join('. ')}
-    >
-      <Row style={styles.header}>
-        <Text variant="heading" fill>
-          {box.name}
-        </Text>
-        <Text variant="small" color="textMuted">
-          {summary}
-        </Text>
-        {onPress && <Icon name="chevron-forward" size={18} color="textMuted" />}
-      </Row>
-      <View style={styles.track}>
-        <View style={[styles.progress, { width: `${fraction * 100}%` }]} />
-      </View>
-      <Column style={styles.rows}>
-        {rows.map(({ entryId, played, points }, index) => {
-          const zone = zones?.get(entryId);
-          return (
-            <Row key={entryId}>
-              <Row gap="xs" style={styles.position}>
-                <Text variant="small" weight="semibold" color="textMuted" tabular>
-                  {index + 1}
+    <Card flush>
+      <TouchableFigure
+        onPress={onPress}
+        description={[`${box.name}, ${summary}`, ...rowLabels].join('. ')}
+      >
+        <Row style={styles.header}>
+          <Text variant="heading" fill>
+            {box.name}
+          </Text>
+          <Text variant="small" color="textMuted">
+            {summary}
+          </Text>
+          {onPress && <Icon name="chevron-forward" size={18} color="textMuted" />}
+        </Row>
+        <View style={styles.track}>
+          <View style={[styles.progress, { width: `${fraction * 100}%` }]} />
+        </View>
+        <Column style={styles.rows}>
+          {rows.map(({ entryId, played, points }, index) => {
+            const zone = zones?.get(entryId);
+            return (
+              <Row key={entryId}>
+                <Row gap="xs" style={styles.position}>
+                  <Text variant="small" weight="semibold" color="textMuted" tabular>
+                    {index + 1}
+                  </Text>
+                  {zone && <Icon name={zone.icon} size={15} color={TONES[zone.tone].foreground} />}
+                </Row>
+                <Text variant="small" weight={index === 0 && played > 0 ? 'bold' : 'medium'} fill>
+                  {getEntryName(league, entryId)}
                 </Text>
-                {zone && <Icon name={zone.icon} size={15} color={TONES[zone.tone].foreground} />}
+                {hasStarted && (
+                  <>
+                    <Text variant="caption" color="textMuted" tabular>
+                      {played} played
+                    </Text>
+                    <Text variant="small" weight="bold" tabular style={styles.points}>
+                      {formatCount(points, 'pt')}
+                    </Text>
+                  </>
+                )}
               </Row>
-              <Text variant="small" weight={index === 0 && played > 0 ? 'bold' : 'medium'} fill>
-                {getEntryName(league, entryId)}
-              </Text>
-              {hasStarted && (
-                <>
-                  <Text variant="caption" color="textMuted" tabular>
-                    {played} played
-                  </Text>
-                  <Text variant="small" weight="bold" tabular style={styles.points}>
-                    {formatCount(points, 'pt')}
-                  </Text>
-                </>
-              )}
-            </Row>
-          );
-        })}
-      </Column>
+            );
+          })}
+        </Column>
+      </TouchableFigure>
     </Card>
   );
 }

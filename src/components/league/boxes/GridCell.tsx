@@ -12,7 +12,7 @@ import {
   type Score,
   type Side,
 } from '../../../rules';
-import { Icon, Text, Touchable, type TextProps } from '../../kit';
+import { Icon, Text, TouchableFigure, type TextProps } from '../../kit';
 
 export const GRID_TEXT_PROPS: TextProps = {
   variant: 'caption',
@@ -35,14 +35,13 @@ export function GridCell({ league, fixture, entryId, onPress }: GridCellProps): 
   const sideNames = getFixtureSideNames(league, fixture);
   const isWin = score?.winner === side;
   return (
-    <Touchable
-      aria-label={
+    <TouchableFigure
+      description={
         score
           ? describeResult(league.config.matchFormat, score, sideNames)
           : `${formatPairing({ sideNames })}, not played`
       }
-      disabled={!onPress}
-      onPress={() => onPress?.(fixture)}
+      onPress={onPress && (() => onPress(fixture))}
       style={[styles.cell, isWin && styles.win]}
     >
       {score &&
@@ -58,7 +57,7 @@ export function GridCell({ league, fixture, entryId, onPress }: GridCellProps): 
           </Text>
         ))}
       {!score && onPress && <Icon name="add" size={18} color="outline" />}
-    </Touchable>
+    </TouchableFigure>
   );
 }
 
@@ -70,6 +69,6 @@ function listScoreLines({ status, winner, sets }: Score, side: Side): string[] {
 }
 
 const useStyles = createStylesHook((palette) => ({
-  cell: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  cell: { alignItems: 'center', justifyContent: 'center' },
   win: { backgroundColor: palette.primaryTint },
 }));

@@ -16,7 +16,7 @@ import {
   type BoxTable,
   type League,
 } from '../../../rules';
-import { Card, Text, Touchable } from '../../kit';
+import { Card, Text, TouchableFigure } from '../../kit';
 import { getNameLines } from './nameLines';
 
 const NAMED_NODE_WIDTH = 76;
@@ -117,12 +117,11 @@ function BoxNode({ league, table, isCompact, onPressBox }: NodeProps): ReactElem
         formatCount(totalCount, 'fixture'),
       ];
   return (
-    <View style={styles.nodeSlot}>
-      <Touchable
-        aria-label={`${box.name} in the pyramid${leaderId ? `, led by ${getEntryName(league, leaderId)}` : ''}`}
-        disabled={!onPressBox}
-        onPress={() => onPressBox?.(box)}
-        style={[styles.node, isCompact && styles.compactNode, isTop && styles.topNode]}
+    <View style={[styles.nodeSlot, isCompact && styles.compactSlot]}>
+      <TouchableFigure
+        description={`${box.name} in the pyramid${leaderId ? `, led by ${getEntryName(league, leaderId)}` : ''}`}
+        onPress={onPressBox && (() => onPressBox(box))}
+        style={[styles.node, isTop && styles.topNode]}
       >
         <Text {...textProps} variant="small" weight="bold" color={isTop ? 'onPrimary' : 'primary'}>
           {isCompact ? getShortBoxName(box) : box.name}
@@ -133,7 +132,7 @@ function BoxNode({ league, table, isCompact, onPressBox }: NodeProps): ReactElem
               {line}
             </Text>
           ))}
-      </Touchable>
+      </TouchableFigure>
     </View>
   );
 }
@@ -142,10 +141,13 @@ const useStyles = createStylesHook((palette) => ({
   tree: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.md },
   caption: { paddingBottom: 12 },
   children: { flexDirection: 'row' },
-  nodeSlot: { alignItems: 'center', paddingHorizontal: SPACING.xs / 2 },
-  node: {
+  nodeSlot: {
+    alignSelf: 'center',
     width: '100%',
-    maxWidth: 148,
+    maxWidth: 152,
+    paddingHorizontal: SPACING.xs / 2,
+  },
+  node: {
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs,
@@ -153,7 +155,7 @@ const useStyles = createStylesHook((palette) => ({
     borderRadius: RADII.md,
     backgroundColor: palette.primaryTint,
   },
-  compactNode: { maxWidth: MIN_TOUCH_SIZE },
+  compactSlot: { maxWidth: MIN_TOUCH_SIZE + SPACING.xs },
   topNode: { backgroundColor: palette.primary },
   verticalConnector: {
     alignSelf: 'center',

@@ -48,7 +48,7 @@ export function SeedsStep({ draft, roster, updateDraft }: StepProps): ReactEleme
         leading={<RankBadge rank={seed} highlighted={seed !== undefined} />}
         title={name}
         description={describeStrength(players)}
-        accessibilityLabel={seed ? `Unseed ${name}, seed ${seed}` : `Seed ${name}`}
+        accessibilityHint={seed ? `Seed ${seed}. Removes the seeding` : 'Makes them the next seed'}
         onPress={() => toggleSeed(key)}
         actions={
           <>
