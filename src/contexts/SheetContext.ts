@@ -6,8 +6,6 @@ import { useRequiredContext } from './useRequiredContext';
 export type OpenSheet = (sheet: ReactElement) => void;
 
 export interface CurrentSheet {
-  /** False while the sheet animates out. */
-  isOpen: boolean;
   close: () => void;
   /** Removes the closed sheet once its animation has ended. */
   unmount: () => void;
@@ -15,6 +13,9 @@ export interface CurrentSheet {
 
 export const OpenSheetContext = createContext<OpenSheet | undefined>(undefined);
 export const CurrentSheetContext = createContext<CurrentSheet | undefined>(undefined);
+
+/** False while the sheet animates out. It is separate so that closing does not re-render the body. */
+export const IsSheetOpenContext = createContext(false);
 
 export function useOpenSheet(): OpenSheet {
   return useRequiredContext(OpenSheetContext, 'OpenSheetContext');

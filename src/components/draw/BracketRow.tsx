@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 
 import { RADII, SPACING } from '../../constants/theme';
@@ -19,7 +20,7 @@ interface BracketRowProps {
 }
 
 /** Two matches joined by connector lines to the match that they feed, which peeks in at the right. */
-export function BracketRow({
+export const BracketRow = memo(function BracketRow({
   feeders,
   nextMatch,
   cardWidth,
@@ -49,7 +50,7 @@ export function BracketRow({
       </Pressable>
     </View>
   );
-}
+}, isEqual);
 
 /** Whether the highlighted entry has advanced from this match, or still can. */
 function isOnPath({ sides: { a, b } }: MatchCardModel): boolean {

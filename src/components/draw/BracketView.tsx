@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '../../contexts/ServicesContext';
@@ -10,7 +10,7 @@ import {
   type DrawMatch,
   type Tournament,
 } from '../../rules';
-import { EmptyState, Page, TabStrip } from '../kit';
+import { Deferred, EmptyState, Page, TabStrip } from '../kit';
 import { FinalPage } from './FinalPage';
 import { RoundPage } from './RoundPage';
 
@@ -29,6 +29,7 @@ export function BracketView(props: BracketViewProps): ReactElement {
     rounds.findIndex((round) => round.some(isUnfinished)),
   );
   const pageIndex = chosenIndex in rounds ? chosenIndex : rounds.length - 1;
+  const showNextRound = useCallback(() => setChosenIndex((index) => index + 1), []);
 
   if (rounds.length === 0) {
     return (
@@ -42,11 +43,9 @@ export function BracketView(props: BracketViewProps): ReactElement {
     );
   }
 
-  function renderRound(round: DrawMatch[], index: number): ReactElement {
+  function renderRound(round: DrawMatch[]): ReactElement {
     if (round.length === 1) return <FinalPage {...props} />;
-    return (
-      <RoundPage {...props} matches={round} onShowNextRound={() => setChosenIndex(index + 1)} />
-    );
+    return <RoundPage {...props} matches={round} onShowNextRound={showNextRound} />;
   }
 
   return (
@@ -64,7 +63,9 @@ export function BracketView(props: BracketViewProps): ReactElement {
         {rounds.map((round, index) => (
           <View key={getAt(round, 0).node.id} aria-hidden={index !== pageIndex} style={styles.page}>
             {/* Only the pages that one swipe can reach are rendered. */}
-            {Math.abs(index - pageIndex) <= 1 && renderRound(round, index)}
+            <Deferred urgent={index === pageIndex}>
+              {Math.abs(index - pageIndex) <= 1 && renderRound(round)}
+            </Deferred>
           </View>
         ))}
       </Pager>

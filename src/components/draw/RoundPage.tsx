@@ -63,7 +63,8 @@ export function RoundPage({
       data={pairs}
       keyExtractor={(pair) => getAt(pair, 0).node.id}
       renderItem={renderPair}
-      initialNumToRender={4}
+      initialNumToRender={3}
+      maxToRenderPerBatch={2}
       windowSize={3}
       contentContainerStyle={styles.content}
       onScrollToIndexFailed={({ index, averageItemLength }) => {

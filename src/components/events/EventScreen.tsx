@@ -1,12 +1,14 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useEvent } from '../../hooks/useEvent';
-import { EmptyState, Loading, navigateBack, Page, Screen } from '../kit';
+import { Deferred, EmptyState, Loading, navigateBack, Page, Screen } from '../kit';
 import { LeagueScreen } from '../league/LeagueScreen';
 import { SocialScreen } from '../social/SocialScreen';
 import { TournamentScreen } from '../tournament/TournamentScreen';
 
 export function EventScreen({ eventId }: { eventId: string }): ReactElement {
+  const isFocused = useIsFocused();
   const query = useEvent(eventId);
   if (query.status !== 'loaded') {
     return (
@@ -32,6 +34,11 @@ export function EventScreen({ eventId }: { eventId: string }): ReactElement {
     case 'social':
       return <SocialScreen social={query.event} />;
     case 'league':
-      return <LeagueScreen league={query.event} />;
+      // The league stays mounted under its box and review screens, whose updates come first.
+      return (
+        <Deferred urgent={isFocused}>
+          <LeagueScreen league={query.event} />
+        </Deferred>
+      );
   }
 }

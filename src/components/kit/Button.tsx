@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button as PaperButton } from 'react-native-paper';
 
 import {
@@ -23,7 +23,6 @@ export interface ButtonProps {
   icon?: IconName;
   destructive?: boolean;
   disabled?: boolean;
-  loading?: boolean;
   /** Shows a spinner while `onPress` runs. It is painted first, in case `onPress` blocks. */
   showsProgress?: boolean;
   /** Takes the remaining width of a row. */
@@ -37,7 +36,7 @@ export function Button({
   variant = 'primary',
   destructive,
   fill,
-  loading,
+  icon,
   showsProgress,
   ...props
 }: ButtonProps): ReactElement {
@@ -59,7 +58,7 @@ export function Button({
       mode={PAPER_MODES[variant]}
       compact={variant === 'text'}
       onPress={handlePress}
-      loading={loading || isRunning}
+      icon={isRunning ? renderSpinner : icon}
       buttonColor={variant === 'primary' ? accentColor : undefined}
       textColor={variant === 'primary' ? palette.onPrimary : accentColor}
       maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
@@ -70,6 +69,11 @@ export function Button({
       {label}
     </PaperButton>
   );
+}
+
+/** The platform's own spinner, which keeps turning while JavaScript is busy. */
+function renderSpinner({ color }: { color: string }): ReactElement {
+  return <ActivityIndicator aria-hidden color={color} />;
 }
 
 function waitForPaint(): Promise<void> {

@@ -83,8 +83,9 @@ export function ListPage<Item>({
         ) : null
       }
       ListEmptyComponent={empty}
-      initialNumToRender={14}
-      windowSize={7}
+      initialNumToRender={10}
+      maxToRenderPerBatch={6}
+      windowSize={3}
       {...SCROLL_PROPS}
       contentContainerStyle={styles.content}
       {...listProps}

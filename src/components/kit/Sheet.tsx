@@ -1,11 +1,11 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH, RADII, SPACING } from '../../constants/theme';
 import { useConfirmation } from '../../contexts/ConfirmContext';
-import { useCurrentSheet } from '../../contexts/SheetContext';
+import { IsSheetOpenContext, useCurrentSheet } from '../../contexts/SheetContext';
 import { createStylesHook } from '../../hooks/useTheme';
 import type { Warning } from '../../rules';
 import { IconButton } from './IconButton';
@@ -45,7 +45,8 @@ export function Sheet({
   const styles = useStyles();
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  const { isOpen, close, unmount } = useCurrentSheet();
+  const isOpen = useContext(IsSheetOpenContext);
+  const { close, unmount } = useCurrentSheet();
   const requestConfirmation = useConfirmation();
 
   async function dismissSheet(): Promise<void> {

@@ -4,6 +4,7 @@ export * from './Chip';
 export * from './ChipStrip';
 export * from './ChoiceField';
 export * from './DateField';
+export * from './Deferred';
 export * from './EmptyState';
 export * from './Field';
 export * from './Hero';

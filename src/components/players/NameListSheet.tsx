@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { useCurrentSheet } from '../../contexts/SheetContext';
-import { useNameSearch } from '../../hooks/useNameSearch';
-import { ListPage, ListRow, SearchField, Sheet, Text } from '../kit';
-import { NoSearchResults } from './NoSearchResults';
+import { ListRow, Sheet, Text } from '../kit';
+import { NameListPage } from './NameListPage';
 
 export interface NamedItem {
   id: string | number;
@@ -27,7 +26,6 @@ export function NameListSheet<Item extends NamedItem>({
   onSelect,
 }: NameListSheetProps<Item>): ReactElement {
   const { close } = useCurrentSheet();
-  const { query, setQuery, results } = useNameSearch(items);
 
   async function selectItem(item: Item): Promise<void> {
     if ((await onSelect(item)) !== false) close();
@@ -35,17 +33,9 @@ export function NameListSheet<Item extends NamedItem>({
 
   return (
     <Sheet title={title} fullHeight>
-      <ListPage
-        joined
-        items={results}
-        getKey={(item) => String(item.id)}
-        header={
-          <>
-            {message !== undefined && <Text color="textMuted">{message}</Text>}
-            <SearchField label="Search by name" value={query} onChange={setQuery} />
-          </>
-        }
-        empty={<NoSearchResults query={query} />}
+      <NameListPage
+        items={items}
+        header={message !== undefined && <Text color="textMuted">{message}</Text>}
         renderItem={(item) => (
           <ListRow
             title={item.name}

@@ -23,7 +23,7 @@ export function ScheduleTab({ event, onEnterScore, header }: ScheduleTabProps): 
     <ListPage
       items={hasMatchesToPlay ? lanes : []}
       getKey={(lane) => lane.court.id}
-      initialNumToRender={4}
+      initialNumToRender={3}
       header={
         <>
           <ProgressCard

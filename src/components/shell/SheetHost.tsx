@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { ConfirmContext, type RequestConfirmation } from '../../contexts/ConfirmContext';
 import {
   CurrentSheetContext,
+  IsSheetOpenContext,
   OpenSheetContext,
   type CurrentSheet,
   type OpenSheet,
@@ -74,18 +75,19 @@ function SheetLayer({
 }: SheetLayerProps): ReactElement {
   const currentSheet = useMemo(
     (): CurrentSheet => ({
-      isOpen,
       close: () =>
         setSheets((stack) =>
           stack.map((sheet) => (sheet.key === key ? { ...sheet, isOpen: false } : sheet)),
         ),
       unmount: () => setSheets((stack) => stack.filter((sheet) => sheet.key !== key)),
     }),
-    [isOpen, key, setSheets],
+    [key, setSheets],
   );
   return (
     <View collapsable={false} aria-hidden={!isTop} style={StyleSheet.absoluteFill}>
-      <CurrentSheetContext value={currentSheet}>{element}</CurrentSheetContext>
+      <CurrentSheetContext value={currentSheet}>
+        <IsSheetOpenContext value={isOpen}>{element}</IsSheetOpenContext>
+      </CurrentSheetContext>
     </View>
   );
 }

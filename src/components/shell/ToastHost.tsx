@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { AccessibilityInfo, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
@@ -18,7 +18,9 @@ interface Toast {
 }
 
 export function ToastHost({ children }: { children: ReactNode }): ReactElement {
-  const [toast, setToast] = useState<Toast>();
+  const [latestToast, setToast] = useState<Toast>();
+  // The change that a toast announces is painted first.
+  const toast = useDeferredValue(latestToast);
 
   const toasts = useMemo((): Toasts => {
     function showToast(message: string, isError: boolean): void {

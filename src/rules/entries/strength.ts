@@ -6,7 +6,9 @@ import type { Player, Random } from '../model';
 /** Sorts below every rating and level. */
 const MISSING = -1;
 
-function getMean(players: Player[], field: 'rating' | 'level'): number {
+type RatedPlayer = Pick<Player, 'rating' | 'level'>;
+
+function getMean(players: RatedPlayer[], field: 'rating' | 'level'): number {
   const values = players.map((player) => player[field]).filter(isNotNil);
   // Rounded, so that floating-point error does not separate pairs of equal strength.
   return values.length === 0 ? MISSING : round(mean(values), 4);
@@ -32,7 +34,7 @@ export function sortByStrength<Item>(
 }
 
 /** "Rating 7.5 · Level 6", or an empty string. */
-export function describeStrength(players: Player[]): string {
+export function describeStrength(players: RatedPlayer[]): string {
   const values = { Rating: getMean(players, 'rating'), Level: getMean(players, 'level') };
   return Object.entries(values)
     .filter(([, value]) => value !== MISSING)

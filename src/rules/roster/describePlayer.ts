@@ -6,6 +6,5 @@ export function describePlayer(
   player: Partial<Pick<Player, 'gender' | 'level' | 'rating'>>,
 ): string {
   const genderLabel = player.gender && GENDER_LABELS[player.gender];
-  // describeStrength reads only `level` and `rating`.
-  return [genderLabel, describeStrength([player as Player])].filter(Boolean).join(' · ');
+  return [genderLabel, describeStrength([player])].filter(Boolean).join(' · ');
 }

@@ -15,6 +15,7 @@ import {
 } from '../../../rules';
 import {
   Column,
+  Deferred,
   Icon,
   IconButton,
   Loading,
@@ -97,7 +98,9 @@ export function BoxScreen({ league, periodId, boxId }: BoxScreenProps): ReactEle
           trailing={<Pill label={String(unplayedFixtures.length)} tone="neutral" />}
         >
           {unplayedFixtures.length > 0 ? (
-            <FixtureList {...view} fixtures={unplayedFixtures} />
+            <Deferred>
+              <FixtureList {...view} fixtures={unplayedFixtures} />
+            </Deferred>
           ) : (
             <Notice tone="primary" message="Every fixture in this box has been played." />
           )}

@@ -30,7 +30,7 @@ export function BoxesTab({ league, period }: PeriodView): ReactElement {
     <ListPage
       items={tables}
       getKey={(table) => table.box.id}
-      initialNumToRender={4}
+      initialNumToRender={2}
       header={
         <>
           <Hero

@@ -5,7 +5,7 @@ import { MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADII, SPACING } from '../../../cons
 import { useCommand } from '../../../hooks/useCommand';
 import { createStylesHook } from '../../../hooks/useTheme';
 import { getEntryName, moveInReview } from '../../../rules';
-import { Icon, Row, Text } from '../../kit';
+import { Deferred, Icon, Row, Text } from '../../kit';
 import { ReviewBox } from './ReviewBox';
 import type { ReviewProps } from './ReviewSummary';
 import { useBoxDrag } from './useBoxDrag';
@@ -45,16 +45,18 @@ export function ReviewBoard({
         <Text variant="small" color="textMuted">
           To move someone, drag the handle or tap the name.
         </Text>
-        {boxes.map((box) => (
+        {boxes.map((box, index) => (
           <View key={box.id} ref={(view) => registerBox(box.id, view)} collapsable={false}>
-            <ReviewBox
-              league={league}
-              changeover={changeover}
-              box={box}
-              draggedId={box.entryIds.find((entryId) => entryId === draggedId)}
-              isDropTarget={box.id === targetBoxId}
-              dragHandlers={handlers}
-            />
+            <Deferred urgent={index === 0 || draggedId !== undefined}>
+              <ReviewBox
+                league={league}
+                changeover={changeover}
+                box={box}
+                draggedId={box.entryIds.find((entryId) => entryId === draggedId)}
+                isDropTarget={box.id === targetBoxId}
+                dragHandlers={handlers}
+              />
+            </Deferred>
           </View>
         ))}
       </ScrollView>
