@@ -1,7 +1,7 @@
 // Separates a name in a chat list from what people write beside it.
 import { normalizeName } from '../common';
-import { parseGender } from './pastedValues';
-import { parseLevel, parseRating } from './playerFields';
+import { isNtrpRating, parseGender, parsePastedRating } from './pastedValues';
+import { parseLevel } from './playerFields';
 import { quoteText, type PastedPlayer } from './rosterReading';
 
 const CONFIRMATION_MARKS = /[✅✔✓☑👍][\ufe0f\p{Emoji_Modifier}]?/gu;
@@ -42,7 +42,7 @@ export function splitAnnotations(text: string): { name: string; annotations: str
   return { name, annotations };
 }
 
-/** Reads "F", "level 6", "rating 4.25" or "maybe". An unlabelled number could be a time or a fee. */
+/** Reads "F", "level 6", "rating 4.25", "3.5C" or "maybe". A bare number could be a time or a fee. */
 export function parseAnnotation(text: string): Partial<PastedPlayer> | undefined {
   const gender = parseGender(text);
   if (gender) return { gender };
@@ -51,6 +51,7 @@ export function parseAnnotation(text: string): Partial<PastedPlayer> | undefined
   }
   const level = parseLevel(LEVEL_ANNOTATION.exec(text)?.[1] ?? '').value;
   if (level !== undefined) return { level };
-  const rating = parseRating(RATING_ANNOTATION.exec(text)?.[1] ?? '').value;
+  const ratingText = isNtrpRating(text) ? text : RATING_ANNOTATION.exec(text)?.[1];
+  const rating = parsePastedRating(ratingText ?? '').value;
   return rating === undefined ? undefined : { rating };
 }

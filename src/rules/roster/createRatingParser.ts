@@ -1,4 +1,5 @@
 // Reads a table's ratings, which may have decimal commas or thousands separators.
+import { parsePastedRating } from './pastedValues';
 import { parseRating, type ParsedField } from './playerFields';
 
 /** "1,850" or "1.850": an Elo rating of 1850, or a DUPR rating of 1.85. */
@@ -28,5 +29,5 @@ export function createRatingParser(columnCells: string[]): (cell: string) => Par
 }
 
 function parseGroupedRating(cell: string): ParsedField {
-  return parseRating(cell.replace(THOUSANDS_SEPARATOR, ''));
+  return parsePastedRating(cell.replace(THOUSANDS_SEPARATOR, ''));
 }

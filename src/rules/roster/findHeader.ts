@@ -2,6 +2,7 @@
 import { isEqual, isNotNil, orderBy } from 'es-toolkit';
 
 import { toSearchKey } from '../common';
+import type { Gender } from '../model';
 import { hasEmailOrUrl } from './pastedValues';
 import { MAX_PREAMBLE_ROWS, quoteText } from './rosterReading';
 import {
@@ -19,10 +20,17 @@ export type ColumnField =
 /** The column index of each field that the table has. */
 export type ColumnIndexes = Partial<Record<ColumnField, number>>;
 
+/** A column of names whose label is a gender, such as "Ladies". */
+export interface GenderColumn {
+  index: number;
+  gender: Gender;
+}
+
 export interface Header {
   row: TableRow;
   delimiter: string;
   columns: ColumnIndexes;
+  genderColumns?: GenderColumn[];
 }
 
 // A pattern matches a whole label, so "Emergency contact name" and "Membership level" match none.
@@ -31,8 +39,8 @@ const LABEL_PATTERNS: [ColumnField, RegExp][] = [
     'name',
     /^((full|display)?names?|players?|members?|participant|entrant|attendee|player(1|one|a)(name)?)$/,
   ],
-  ['firstName', /^(first|(first|fore|given|christian)names?)$/],
-  ['surname', /^(last|(sur|last|family|second)names?)$/],
+  ['firstName', /^(first|name(first|given)|(first|fore|given|christian)names?)$/],
+  ['surname', /^(last|name(last|family)|(sur|last|family|second)names?)$/],
   ['partner', /^(player(2|two|b)|doublespartners?)(name)?$/],
   ['gender', /^(gender|sex|mfx?|malefemale)$/],
   ['level', /^(skill|playing|ability)?level(110)?$/],
@@ -59,8 +67,8 @@ export function findHeader(text: string): Header | undefined {
 }
 
 /** The labels of the columns that are not read. */
-export function listIgnoredLabels({ row, columns }: Header): string[] {
-  const usedIndexes = Object.values(columns);
+export function listIgnoredLabels({ row, columns, genderColumns = [] }: Header): string[] {
+  const usedIndexes = [...Object.values(columns), ...genderColumns.map(({ index }) => index)];
   return row.cells.filter((label, index) => label !== '' && !usedIndexes.includes(index));
 }
 

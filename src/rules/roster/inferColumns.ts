@@ -3,11 +3,15 @@ import { range } from 'es-toolkit';
 
 import { formatList } from '../common';
 import type { ColumnField, ColumnIndexes } from './findHeader';
-import { hasEmailOrUrl, hasLetter, isPlaceholder, parseGender } from './pastedValues';
-import { parseLevel, parseRating } from './playerFields';
-import { getCell, isMajority, type TableRow } from './splitRows';
-
-const MAX_COLUMN_COUNT = 50;
+import {
+  hasEmailOrUrl,
+  hasLetter,
+  isPlaceholder,
+  parseGender,
+  parsePastedRating,
+} from './pastedValues';
+import { parseLevel } from './playerFields';
+import { getCell, isMajority, MAX_COLUMN_COUNT, type TableRow } from './splitRows';
 
 /** The top of the UTR scale. A larger unlabelled number is more likely an age or a fee. */
 const MAX_UNLABELLED_RATING = 16.5;
@@ -80,6 +84,6 @@ function isNameValue(cell: string): boolean {
 }
 
 function isRatingValue(cell: string): boolean {
-  const { value } = parseRating(cell);
+  const { value } = parsePastedRating(cell);
   return value !== undefined && value <= MAX_UNLABELLED_RATING;
 }

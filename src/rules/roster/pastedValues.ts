@@ -1,6 +1,9 @@
-// Reads the names and genders that both chat lists and tables contain.
+// Reads the names, genders and ratings that both chat lists and tables contain.
+import { partition } from 'es-toolkit';
+
 import { getNameError, toSearchKey } from '../common';
 import type { Gender } from '../model';
+import { parseRating, type ParsedField } from './playerFields';
 import { quoteText } from './rosterReading';
 
 const GENDER_PATTERNS: [Gender, RegExp][] = [
@@ -14,6 +17,34 @@ const PLACEHOLDER =
 
 /** "&", "and", "+" or "/" outside brackets. The slash of an HTML tag and "&amp;" do not match. */
 const PAIR_SEPARATOR = /(?:&(?!#?\w{1,8};)| and |\+(?! ?\d)|(?<!<)\/(?!>))(?![^()]{0,80}\))/i;
+
+/** "Jr.", "Snr" or "III", unless it starts a name, as in "Srini" or "JR Smith". */
+const NAME_SUFFIX = /^([JSjs]n?r|[JS]N?R|III?|iii?|IV)(?!\p{L}|\.? ?\p{Lu}\S)/u;
+
+/** An NTRP rating and its type code, such as C for computer-rated: "3.5C" or "4.0 S". */
+const NTRP_RATING = /^([1-7][.,][05]) ?[ABCDEMST]$/i;
+
+export function isNtrpRating(text: string): boolean {
+  return NTRP_RATING.test(text);
+}
+
+/** Parses a rating, and discards its NTRP type code if it has one. */
+export function parsePastedRating(text: string): ParsedField {
+  return parseRating(text.replace(NTRP_RATING, '$1'));
+}
+
+/** Whether `text`, which follows a comma, continues the name before that comma. */
+export function startsWithNameSuffix(text: string): boolean {
+  return NAME_SUFFIX.test(text);
+}
+
+/** Converts "Smith, John" to "John Smith", and "Smith, John, Jr." to "John Smith, Jr.". */
+export function reorderName(name: string): string {
+  const [suffixes, parts] = partition(name.split(/ ?, ?/), startsWithNameSuffix);
+  if (parts.length !== 2) return name;
+  const [surname, firstName] = parts;
+  return [`${firstName} ${surname}`, ...suffixes].join(', ');
+}
 
 export function parseGender(text: string): Gender | undefined {
   const key = toSearchKey(text);

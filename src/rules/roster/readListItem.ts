@@ -1,7 +1,13 @@
 // Reads one item of a chat list: a name, a pair or several names, each with optional annotations.
 import { parseAnnotation, splitAnnotations } from './annotations';
 import { isChatText, isSentence, type ListLine } from './listLines';
-import { getPastedNameError, hasLetter, splitPartners } from './pastedValues';
+import {
+  getPastedNameError,
+  hasLetter,
+  reorderName,
+  splitPartners,
+  startsWithNameSuffix,
+} from './pastedValues';
 import {
   createReading,
   markPair,
@@ -15,12 +21,14 @@ import type { PastedPlayer, RosterReading } from './rosterReading';
 /** A semicolon, a comma that is not decimal, "v" or the next item's number, outside brackets. */
 const ITEM_SEPARATOR = /(?:;|(?<!\d),|,(?!\d)| vs?\.? | \d{1,3}[.)] (?=\p{Lu}))(?![^()]{0,80}\))/u;
 
-/** An email program's `"Reid, Ann"`. */
-const QUOTED_SURNAME_FIRST = /"([^",]{1,60}), ([^",]{1,60})"/g;
+/** An email program's `"Reid, Ann"`, or a CSV file's `"John Smith, Jr."`. */
+const QUOTED_NAME = /"([^",]{1,60}(?:, [^",]{1,60}){1,2})"/g;
 const ITEM_LABEL = /^(team|pair|court|box|group) \w{1,2} ?[:–-] ?/i;
 const FINAL_PUNCTUATION = /(?<=\p{Ll}{3})[.!]{1,3}$/u;
 const WITHDRAWAL_MARKS = /^~(?=.+~$)|(?<=.)~$|[❌✖🚫]\ufe0f?/gu;
-const SINGLE_WORD = /^[^ /&]+$/;
+
+/** "John" or "John, Jr.". */
+const SINGLE_WORD_NAME = /^[^ /&]+(, \S+)?$/;
 const NAME_PARTICLES = /^(al|bin|d[aeiou]|de[lnr]|della|dos|el|l[ae]|ter|v[ao]n|y)$/;
 const MAX_LOWERCASE_WORDS = 4;
 
@@ -28,7 +36,7 @@ export function readListItem(listLine: ListLine): RosterReading {
   const { line, text } = listLine;
   const parts = text
     .replace(ITEM_LABEL, '')
-    .replace(QUOTED_SURNAME_FIRST, '$2 $1')
+    .replace(QUOTED_NAME, (_match, name: string) => reorderName(name))
     .replace(FINAL_PUNCTUATION, '')
     .split(ITEM_SEPARATOR, MAX_ROSTER_ROWS + 1);
   if (parts.length > MAX_ROSTER_ROWS) return refuseLongRoster(line);
@@ -50,17 +58,21 @@ function getItemError({ text, hasMarker }: ListLine, items: string[]): string | 
   if (!hasMarker && isChatText(leadingName)) {
     return `${quoteText(text)} looks like a title, so it was left out. If it is a player, put a dash before it.`;
   }
-  if (items.length === 2 && items.every((item) => SINGLE_WORD.test(item))) {
+  if (items.length === 2 && items.every((item) => SINGLE_WORD_NAME.test(item))) {
     return `${quoteText(text)} could be one player or two, so it was left out. Write the first name first, or one player a line.`;
   }
   return undefined;
 }
 
-/** Joins each part that is not a name, such as "F" or "arriving late", to the name before it. */
+/** Joins each part that is not a name, such as "Jr.", "F" or "arriving late", to the name before it. */
 function attachAnnotations(parts: string[]): string[] {
   const isCapitalized = /^\p{Lu}/u.test(parts[0] ?? '');
   const items: string[] = [];
   for (const part of parts.map((text) => text.replace(/^(and|&) /, ''))) {
+    if (items.length > 0 && startsWithNameSuffix(part)) {
+      items.push(`${items.pop()}, ${part}`);
+      continue;
+    }
     const isRemark = isCapitalized && /^\p{Ll}\P{Lu}*$/u.test(part);
     const isAnnotation = isRemark || !hasLetter(part) || isSentence(part) || parseAnnotation(part);
     items.push(isAnnotation && items.length > 0 ? `${items.pop()} - ${part}` : part);

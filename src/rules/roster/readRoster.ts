@@ -1,4 +1,5 @@
 import { findHeader } from './findHeader';
+import { findGenderHeader } from './genderColumns';
 import { splitListLines, stripSenders } from './listLines';
 import { readList } from './readList';
 import { readTableWithHeader, readTableWithoutHeader } from './readTable';
@@ -36,7 +37,7 @@ export function readRoster(text: string): RosterReading {
   if (excessIndex !== -1) return refuseLongRoster(excessIndex + 1);
 
   const cleanText = stripSenders(restoreTabs(lines).join('\n'));
-  const header = findHeader(cleanText);
+  const header = findHeader(cleanText) ?? findGenderHeader(cleanText);
   if (header) return readTableWithHeader(cleanText, header);
   if (isMarkedList(cleanText)) return readList(cleanText);
   return readTableWithoutHeader(cleanText) ?? readList(cleanText);

@@ -3,15 +3,18 @@ import { isEqual } from 'es-toolkit';
 
 import { getAt } from '../common';
 import { listHeaderProblems, listIgnoredLabels, type Header } from './findHeader';
+import { readGenderColumns } from './genderColumns';
 import { describeInference, inferColumns } from './inferColumns';
 import { isChatText } from './listLines';
-import { parseGender } from './pastedValues';
+import { parseGender, parsePastedRating, startsWithNameSuffix } from './pastedValues';
+import { parseLevel } from './playerFields';
 import { readTableRows } from './readTableRows';
 import {
   createReading,
   MAX_PREAMBLE_ROWS,
   MAX_ROSTER_ROWS,
   mergeReadings,
+  quoteText,
   refuseLongRoster,
   type RosterReading,
 } from './rosterReading';
@@ -31,8 +34,8 @@ const MAX_PARSED_ROWS = MAX_PREAMBLE_ROWS + MAX_ROSTER_ROWS + 1;
 const SAMPLE_ROW_COUNT = 100;
 
 export function readTableWithHeader(text: string, header: Header): RosterReading {
-  const { row: headerRow, delimiter, columns } = header;
-  if ((columns.name ?? columns.firstName ?? columns.surname) === undefined) {
+  const { row: headerRow, delimiter, columns, genderColumns } = header;
+  if (!genderColumns && (columns.name ?? columns.firstName ?? columns.surname) === undefined) {
     return createReading(
       headerRow.line,
       [],
@@ -60,10 +63,34 @@ export function readTableWithHeader(text: string, header: Header): RosterReading
       createReading(line, [], ['This row is above the headings, so it was left out.']),
     ),
     createReading(headerRow.line, [], listHeaderProblems(header)),
-    readTableRows(dataRows, columns, headerRow.cells.length),
+    readDataRows(dataRows, header),
   ]);
   const ignoredColumns = listIgnoredLabels(header);
   return ignoredColumns.length > 0 ? { ...reading, ignoredColumns } : reading;
+}
+
+function readDataRows(rows: TableRow[], header: Header): RosterReading {
+  const { row: headerRow, columns, genderColumns } = header;
+  const columnCount = headerRow.cells.length;
+  if (genderColumns) return readGenderColumns(rows, genderColumns, columnCount);
+
+  const hasDecimalLevels = rows.some((row) => isDecimalRating(getCell(row, columns.level)));
+  if (columns.rating !== undefined || !hasDecimalLevels)
+    return readTableRows(rows, columns, columnCount);
+
+  const label = quoteText(getCell(headerRow, columns.level));
+  const message = `The ${label} column has decimals, so it was read as ratings.`;
+  return mergeReadings([
+    createReading(headerRow.line, [], [message]),
+    readTableRows(rows, { ...columns, level: undefined, rating: columns.level }, columnCount),
+  ]);
+}
+
+/** Whether `cell` is a decimal that is valid as a rating but not as a level: "3.5", but not "4.0". */
+function isDecimalRating(cell: string): boolean {
+  return (
+    /[.,]/.test(cell) && parseLevel(cell).error !== undefined && !parsePastedRating(cell).error
+  );
 }
 
 /** Returns undefined unless a delimiter splits `text` into columns, one of which holds names. */
@@ -99,9 +126,12 @@ function isTabular(text: string, delimiter: string): boolean {
   // One row of nothing but names is a list on one line: "Ann, Bea, Cat".
   if (delimiter !== '\t' && rows.length === 1 && !getAt(rows, 0).cells.some(isDetailCell))
     return false;
-  return (
-    isMajority(rows, (row) => row.cells.length > 1) && rows.some((row) => countFilledCells(row) > 1)
-  );
+  return isMajority(rows, hasMultipleColumns) && rows.some((row) => countFilledCells(row) > 1);
+}
+
+/** The suffix in "John Smith, Jr." does not count as a column. */
+function hasMultipleColumns({ cells }: TableRow): boolean {
+  return cells.slice(1).some((cell) => !startsWithNameSuffix(cell));
 }
 
 /** Whether the whole of `cell` is a gender, a phone number, a date or an email address. */

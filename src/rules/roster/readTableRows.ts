@@ -4,7 +4,13 @@ import { normalizeName } from '../common';
 import { createRatingParser } from './createRatingParser';
 import type { ColumnIndexes } from './findHeader';
 import { stripListMarker } from './listLines';
-import { getPastedNameError, isPlaceholder, parseGender, splitPartners } from './pastedValues';
+import {
+  getPastedNameError,
+  isPlaceholder,
+  parseGender,
+  reorderName,
+  splitPartners,
+} from './pastedValues';
 import { parseLevel, type ParsedField } from './playerFields';
 import {
   createReading,
@@ -17,7 +23,6 @@ import {
 import type { PastedPlayer, RosterReading } from './rosterReading';
 import { getCell, type TableRow } from './splitRows';
 
-const SURNAME_FIRST = /^([^,]+), ?(?!(?:jn?r|sn?r|ii|iii)\.?$)([^, ][^,]*)$/i;
 const FOOTER_LABEL =
   /^(((grand |sub)?totals?|count(?! [a-z])|average|page \d|exported|generated|printed)\b|\d+ (members|players|rows|records)\b|(notes?|source):)/i;
 
@@ -88,9 +93,7 @@ function readNames(row: TableRow, columns: ColumnIndexes): string[] {
   ].map((index) => getCell(row, index));
   const names = splitPartners(stripListMarker(name)).map((part) => joinName(part, surname));
   if (names.length === 0 && !isPlaceholder(surname)) names.push(joinName(name, surname));
-  return [...names, ...splitPartners(partner)].map((part) =>
-    normalizeName(part.replace(SURNAME_FIRST, '$2 $1')),
-  );
+  return [...names, ...splitPartners(partner)].map(reorderName).map(normalizeName);
 }
 
 /** Joins the two parts, unless one of them is already the whole name. */

@@ -3,7 +3,7 @@ import { isMajority } from './splitRows';
 
 /** The gender and numbers that end "Ann Reid F 6 7.5". After one name, the "F" is an initial. */
 const TRAILING_CELLS =
-  /(?<=\p{L} \S{1,60}\p{L}) {1,40}([mf]|male|female)( {1,40}\d[\d.,]{0,8}){0,2}$/iu;
+  /(?<=\p{L} \S{1,60}\p{L}) {1,40}([mf]|male|female)( {1,40}\d[\d.,]{0,8}( ?[a-z])?){0,2}$/iu;
 
 /** Chat apps and PDFs turn a table's tabs into spaces. Restores them if most `lines` are such rows. */
 export function restoreTabs(lines: string[]): string[] {
@@ -15,7 +15,7 @@ export function restoreTabs(lines: string[]): string[] {
   return lines.map((line) =>
     line
       .trim()
-      .replace(TRAILING_CELLS, (cells) => cells.replace(/ +/g, '\t'))
+      .replace(TRAILING_CELLS, (cells) => cells.replace(/^ +| +(?=\d)/g, '\t'))
       .replace(/(?<=\S) {1,40}(?=(gender|sex|level|rating)\b)/gi, '\t'),
   );
 }

@@ -5,6 +5,9 @@ import { normalizeName } from '../common';
 
 export const DELIMITERS = ['\t', ';', ',', '|'];
 
+/** The number of leading columns that are inspected to infer a table's layout. */
+export const MAX_COLUMN_COUNT = 50;
+
 export interface TableRow {
   /** The line on which the row starts, counted from 1. */
   line: number;

@@ -207,3 +207,37 @@ test('takes genders from headings', () => {
     [{ name: 'Ann Reid', gender: 'f' }, { name: 'Tom Bell', gender: 'm' }, { name: 'Jo Lin' }],
   );
 });
+
+test.each(['Jr.', 'Jr', 'jr', 'Sr.', 'Jnr', 'Snr', 'II', 'III', 'IV'])(
+  'reads the suffix %s after a comma as part of the name',
+  (suffix) => {
+    expect(readRoster(`Ann Reid\nBea Shah\nJohn Smith, ${suffix}`)).toEqual({
+      players: [...ANN_AND_BEA, { name: `John Smith, ${suffix}` }],
+      problems: [],
+    });
+  },
+);
+
+test.each([
+  ['on every line', 'John Smith, Jr.\nJohn Smith, Sr.'],
+  ['on one line', 'John Smith, Jr., John Smith, Sr.'],
+  ['in quotes', '"John Smith, Jr.", "Smith, John, Sr."'],
+  ['in a pair', 'John Smith, Jr. & John Smith, Sr.'],
+])('keeps name suffixes %s', (_form, text) => {
+  expect(readNames(text)).toEqual(['John Smith, Jr.', 'John Smith, Sr.']);
+});
+
+test('reports a surname-first line with a suffix as ambiguous', () => {
+  expect(readRoster('Ann Reid\nBea Shah\nSmith, John, Jr.')).toEqual({
+    players: ANN_AND_BEA,
+    problems: [{ line: 3, message: expect.stringContaining('could be one player or two') }],
+  });
+});
+
+test.each(['JR Smith', 'Srini Rao', 'IVY LEE'])('does not treat %s as a name suffix', (name) => {
+  expect(readNames(`Ann Reid, ${name}`)).toEqual(['Ann Reid', name]);
+});
+
+test.each(['Ann Reid 3.5C', 'Ann Reid (NTRP 3.5 S)'])('reads the NTRP rating in %j', (text) => {
+  expect(readRoster(text)).toEqual({ players: [{ name: 'Ann Reid', rating: 3.5 }], problems: [] });
+});

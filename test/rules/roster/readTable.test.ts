@@ -22,6 +22,10 @@ test.each([
     'first name and surname',
     'Rating,Surname,First_Name,Level (1-10),Gender\n7.5,Reid,Ann,6,F\n5,Bell,Tom,4,M',
   ],
+  [
+    'name_first and name_last',
+    'name_first,name_last,gender,level,rating\nAnn,Reid,F,6,7.5\nTom,Bell,M,4,5',
+  ],
   ['name and surname', 'Name,Surname,Gender,Level,Rating\nAnn,Reid,F,6,7.5\nTom Bell,Bell,M,4,5'],
   [
     'the surname first in one cell',
@@ -157,6 +161,91 @@ test('counts the line breaks inside a cell when it numbers lines', () => {
     'Name,Address,Level\nAnn Reid,"1 High St\nLeeds",6\n\nTom Bell,,11',
   );
   expect(problems.map((problem) => problem.line)).toEqual([5]);
+});
+
+test.each(['John Smith, Jr.', 'Smith, John, Jr.', 'Smith, Jr., John'])(
+  'reads the cell %j as a name with a suffix',
+  (cell) => {
+    expect(readRoster(`Name,Gender\n"${cell}",M`).players).toEqual([
+      { name: 'John Smith, Jr.', gender: 'm' },
+    ]);
+  },
+);
+
+test.each([
+  ['a Rating column', 'Name,Rating\nAnn Reid,3.5C\nTom Bell,4.0 S'],
+  ['a Level column', 'Name,Level\nAnn Reid,3.5C\nTom Bell,4.0 S'],
+  ['a table without a header', 'Ann Reid\t3.5C\nTom Bell\t4.0 S'],
+  ['space-separated rows', 'Ann Reid F 3.5C\nTom Bell M 4.0 S'],
+])('reads NTRP ratings with type codes from %s', (_form, text) => {
+  expect(readRoster(text).players.map((player) => player.rating)).toEqual([3.5, 4]);
+});
+
+describe('with a Level column and no rating column', () => {
+  test('reads decimal levels as ratings, and reports the conversion', () => {
+    expect(readRoster('Name,Level\nAnn,3.5\nBea,4.0\nCat,4.5\nDee,3.0')).toEqual({
+      players: [
+        { name: 'Ann', rating: 3.5 },
+        { name: 'Bea', rating: 4 },
+        { name: 'Cat', rating: 4.5 },
+        { name: 'Dee', rating: 3 },
+      ],
+      problems: [
+        { line: 1, message: 'The “Level” column has decimals, so it was read as ratings.' },
+      ],
+    });
+  });
+
+  test.each(['4.0', '11', 'Int.'])('keeps the levels when another cell is %j', (cell) => {
+    const { players } = readRoster(`Name,Level\nAnn,6\nBea,${cell}`);
+    expect(players[0]).toEqual({ name: 'Ann', level: 6 });
+  });
+});
+
+describe('with one column per gender', () => {
+  const expectedPlayers = [
+    { name: 'Bob Day', gender: 'm' },
+    { name: 'Ann Reid', gender: 'f' },
+    { name: 'Cat Lee', gender: 'f' },
+  ];
+
+  test.each([
+    ['tabs', 'Men\tLadies\nBob Day\tAnn Reid\n\tCat Lee'],
+    ['commas', 'Male,Female\nBob Day,Ann Reid\nTBC,Cat Lee'],
+    ['a title and counts', 'Club night\nMen (1)\tWomen (2)\nBob Day\tAnn Reid\n\tCat Lee'],
+    ['row numbers', '\tMen\tLadies\n1\tBob Day\tAnn Reid\n2\t\tCat Lee'],
+  ])('reads both columns from a table with %s', (_form, text) => {
+    expect(readRoster(text)).toEqual({ players: expectedPlayers, problems: [] });
+  });
+
+  test('reads one column when the other is empty', () => {
+    expect(readRoster('Men\tLadies\n\tAnn Reid').players).toEqual([
+      { name: 'Ann Reid', gender: 'f' },
+    ]);
+  });
+
+  test('does not treat a greeting as a header', () => {
+    const { players } = readRoster('Ladies, gents\n1. Bob Day, paid\n2. Ann Reid\n3. Cat Lee');
+    expect(players).toEqual([{ name: 'Bob Day' }, { name: 'Ann Reid' }, { name: 'Cat Lee' }]);
+  });
+
+  test('gives the pairs in one row different ids', () => {
+    const { players } = readRoster('Men\tLadies\nBob & Dan\tAnn & Cat');
+    expect(players.map((player) => player.pairId)).toEqual(['2.0', '2.0', '2.1', '2.1']);
+  });
+
+  test('reports a malformed row once', () => {
+    expect(readRoster('Men,Ladies\nBob Day,Ann Reid,Cat Lee').problems).toEqual([
+      { line: 2, message: expect.stringContaining('more cells than there are headings') },
+    ]);
+  });
+
+  test('does not treat a gender beside a shirt size as a header', () => {
+    expect(readRoster('Ann Reid,F,M\nBob Day,M,XL').players).toEqual([
+      { name: 'Ann Reid', gender: 'f' },
+      { name: 'Bob Day', gender: 'm' },
+    ]);
+  });
 });
 
 describe('without a header', () => {
