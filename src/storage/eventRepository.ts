@@ -35,7 +35,7 @@ export async function loadEvent(
 }
 
 /** Lists everything that `event` stores, with the `events` table first. */
-export function listEventRecords(event: ClubEvent): RecordSet[] {
+function listEventRecords(event: ClubEvent): RecordSet[] {
   return [
     { table: eventsTable, records: [event] },
     { table: entriesTable, records: Object.values(event.entries) },

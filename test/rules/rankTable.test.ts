@@ -1,12 +1,9 @@
 import { DEFAULT_POINTS, formatPercentage, rankTable } from '../../src/rules';
+import { parseSets } from '../support/parseSets';
 
 /** A result between `a` and `b` from a score such as "6-4 6-3", which `a` wins by default. */
 function createResult(a, b, scoreText, fields = {}) {
-  const sets = (scoreText.match(/\d+-\d+/g) ?? []).map((text) => {
-    const [gamesA, gamesB] = text.split('-').map(Number);
-    return { a: gamesA, b: gamesB };
-  });
-  return { a, b, status: 'done', winner: 'a', sets, ...fields };
+  return { a, b, status: 'done', winner: 'a', sets: parseSets(scoreText), ...fields };
 }
 
 function listRanking(entryIds, results) {
@@ -117,4 +114,11 @@ describe('ties on points', () => {
 
 test('0 of 0 is shown as a dash', () => {
   expect(formatPercentage(0, 0)).toBe('–');
+});
+
+test('a completed result with no sets counts for its stated winner', () => {
+  expect(rankTable(['A', 'B'], [createResult('B', 'A', '')], 'bo3')).toMatchObject([
+    { entryId: 'B', points: 3 },
+    { entryId: 'A', points: 1 },
+  ]);
 });

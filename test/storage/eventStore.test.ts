@@ -74,11 +74,11 @@ describe('commands', () => {
 
 describe('undo', () => {
   test('reverses one action after another, with their automatic effects', async () => {
-    const { event, runCommand, undoLastAction, getEvent } = await openWithEvent(
+    const { event, runCommand, runConfirmed, undoLastAction, getEvent } = await openWithEvent(
       createDraft(8, { courtCount: 1 }),
     );
     await runCommand(startPlay);
-    await runCommand(withdrawEntry, { entryId: event.draw.lines[0] });
+    await runConfirmed(withdrawEntry, { entryId: event.draw.lines[0] });
     await runCommand(saveCourt, { name: 'Show court' });
     for (let count = 0; count < 3; count++) await undoLastAction();
     expect(getEvent()).toEqual(event);
@@ -92,8 +92,8 @@ describe('undo', () => {
   });
 
   test('works after a restart, and names the action', async () => {
-    const { event, runCommand, reopenClub } = await openWithEvent(createLive(4));
-    await runCommand(withdrawEntry, { entryId: event.draw.lines[0] });
+    const { event, runConfirmed, reopenClub } = await openWithEvent(createLive(4));
+    await runConfirmed(withdrawEntry, { entryId: event.draw.lines[0] });
     expect(await (await reopenClub()).events.undoLastAction(event.id)).toEqual({
       ok: true,
       notice: 'Undone: Withdrew Amara Okafor',

@@ -34,6 +34,11 @@ function expectNoDoubleBooking(tournament) {
   expect(bookedIds).toEqual(uniq(bookedIds));
 }
 
+function dependsOn(tournament, matchId, feederId) {
+  const { prerequisiteIds } = listFixtures(tournament).find(({ id }) => id === matchId);
+  return prerequisiteIds.some((id) => id === feederId || dependsOn(tournament, id, feederId));
+}
+
 /** An independent statement of when a ready match may start on an idle court. */
 function canStart(tournament, { node, a, b }, courtId, now) {
   const entryIds = [a.entryId, b.entryId];
@@ -47,7 +52,11 @@ function canStart(tournament, { node, a, b }, courtId, now) {
   const isHolding = (match) =>
     match.scheduledAt > now || listEntryIds(match).filter(isPresent).length === 2;
   return !Object.values(tournament.matches).some(
-    (match) => match.scheduledAt < now + MATCH_MS && isHolding(match) && isInConflict(match),
+    (match) =>
+      match.scheduledAt < now + MATCH_MS &&
+      isHolding(match) &&
+      !dependsOn(tournament, match.id, node.id) &&
+      isInConflict(match),
   );
 }
 
@@ -112,6 +121,8 @@ async function playRandomDay(entryCount, options, randomSeed) {
     const { warning } = await (isUndo
       ? club.events.undoLastAction(event.id)
       : club.events.runCommand(event.id, command, input));
+    const isFirstResult = !isUndo && input.score && !hasScore(before.matches[input.matchId]);
+    if (isFirstResult) expect(warning).toBeUndefined();
     if (warning) await club.events.runCommand(event.id, command, input, warning);
 
     const after = getLoadedEvent(club, event.id);

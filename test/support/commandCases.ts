@@ -56,6 +56,10 @@ export const COMMAND_CASES = {
   setCourtAvailable: () => [createLive(7), { courtId, available: false }],
   setCheckedIn: () => [live, { entryId, checkedIn: false }],
   moveMatch: () => [live, { matchId: 'main-R1-4', courtId, start: getTimeOfDay('14:00') }],
+  cancelMove: () => [
+    runCommand(live, rules.moveMatch, COMMAND_CASES.moveMatch()[1]),
+    { matchId: 'main-R1-4' },
+  ],
   startMatchNow: () => {
     const absent = runCommand(draft, rules.setCheckedIn, {
       entryId: draft.draw.lines[7],

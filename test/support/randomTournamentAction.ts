@@ -18,15 +18,15 @@ import {
 
 /** Picks a command and an input, which may be one that the command refuses. */
 export function pickTournamentAction(tournament, { now, random }, newcomers) {
-  const pick = (items) => pickRandom(items, random);
+  const pickItem = (items) => pickRandom(items, random);
   const matches = resolveDraw(tournament);
   const pickMatch = (predicate) =>
-    pick(matches.some(predicate) ? matches.filter(predicate) : matches);
+    pickItem(matches.some(predicate) ? matches.filter(predicate) : matches);
   const playingMatch = pickMatch(({ status }) => status === 'playing');
   const decidedMatch = pickMatch(({ score }) => score);
   const waitingId = pickMatch(({ status }) => status === 'ready' || status === 'pending').node.id;
-  const entryId = pick(Object.keys(tournament.entries));
-  const courtId = pick(tournament.courts).id;
+  const entryId = pickItem(Object.keys(tournament.entries));
+  const courtId = pickItem(tournament.courts).id;
   const positions = [...listPositions(tournament.draw).keys()];
 
   const createResult = ({ node }) => [
@@ -39,12 +39,12 @@ export function pickTournamentAction(tournament, { now, random }, newcomers) {
   ];
 
   if (random() < 0.4) return createResult(playingMatch);
-  return pick([
+  return pickItem([
     createResult(decidedMatch),
-    createForfeit(playingMatch, 'walkover', pick(['a', 'b'])),
+    createForfeit(playingMatch, 'walkover', pickItem(['a', 'b'])),
     createForfeit(playingMatch, 'walkover', undefined),
-    createForfeit(decidedMatch, 'walkover', pick(['a', 'b'])),
-    createForfeit(playingMatch, 'retired', pick(['a', 'b'])),
+    createForfeit(decidedMatch, 'walkover', pickItem(['a', 'b'])),
+    createForfeit(playingMatch, 'retired', pickItem(['a', 'b'])),
     [clearResult, { matchId: decidedMatch.node.id }],
     [withdrawEntry, { entryId }],
     [
@@ -54,15 +54,18 @@ export function pickTournamentAction(tournament, { now, random }, newcomers) {
       },
     ],
     [setCheckedIn, { entryId, checkedIn: random() < 0.5 }],
-    [substituteEntry, { entryId, players: [pick(newcomers)] }],
-    [fillBye, { lineIndex: tournament.draw.lines.lastIndexOf(null), players: [pick(newcomers)] }],
-    [swapPositions, { first: pick(positions), second: pick(positions) }],
+    [substituteEntry, { entryId, players: [pickItem(newcomers)] }],
+    [
+      fillBye,
+      { lineIndex: tournament.draw.lines.lastIndexOf(null), players: [pickItem(newcomers)] },
+    ],
+    [swapPositions, { first: pickItem(positions), second: pickItem(positions) }],
     [
       moveMatch,
       {
-        matchId: pick([waitingId, playingMatch.node.id]),
+        matchId: pickItem([waitingId, playingMatch.node.id]),
         courtId,
-        start: now + pick([0, 30, 100, 200]) * 60_000,
+        start: now + pickItem([0, 30, 100, 200]) * 60_000,
       },
     ],
     [startMatchNow, { matchId: waitingId, courtId }],

@@ -53,6 +53,6 @@ function createSmallLeague(players) {
   );
 }
 
-export function getFirstMemberId(league: League, boxIndex) {
+function getFirstMemberId(league: League, boxIndex) {
   return getAt(getAt(listPeriodBoxes(league), boxIndex).entryIds, 0);
 }

@@ -19,7 +19,7 @@ interface BracketRowProps {
   onShowNextRound: () => void;
 }
 
-/** Two matches joined by connector lines to the match that they feed, which peeks in at the right. */
+/** Two matches joined by connector lines to the match that they feed, which is partly visible. */
 export const BracketRow = memo(function BracketRow({
   feeders,
   nextMatch,

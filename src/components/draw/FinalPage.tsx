@@ -29,7 +29,8 @@ export function FinalPage({
 }: FinalPageProps): ReactElement {
   const styles = useStyles();
   const { stage, final, championId } = bracket;
-  const pendingTitle = final.winner.kind === 'bye' ? 'No winner' : 'To be decided';
+  const pendingTitle =
+    final.winner.kind === 'bye' || final.winner.kind === 'entry' ? 'No winner' : 'To be decided';
   return (
     <Page>
       <View>

@@ -13,7 +13,7 @@ type CardStyleName = 'card' | 'playing' | 'ready' | 'bye' | 'highlighted';
 
 interface MatchCardProps {
   model: MatchCardModel;
-  /** Absent for the copy of a card that peeks in from the next round. */
+  /** Absent for the partly visible preview of a next-round card. */
   onPress?: (matchId: string) => void;
 }
 

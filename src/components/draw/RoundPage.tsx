@@ -8,7 +8,7 @@ import { getAt, includesEntry, resolveDraw, type DrawMatch, type Tournament } fr
 import { BracketRow, CONNECTOR_WIDTH } from './BracketRow';
 import { createMatchCardModel } from './matchCardModel';
 
-const PEEK_WIDTH = 68;
+const NEXT_ROUND_VISIBLE_WIDTH = 68;
 const MAX_CARD_WIDTH = 350;
 
 /** Time for the list to lay out the rows around an estimated offset. */
@@ -32,7 +32,10 @@ export function RoundPage({
 }: RoundPageProps): ReactElement {
   const list = useRef<FlatList<DrawMatch[]>>(null);
   const { width } = useSafeAreaFrame();
-  const cardWidth = Math.min(MAX_CARD_WIDTH, width - SPACING.md - 2 * CONNECTOR_WIDTH - PEEK_WIDTH);
+  const cardWidth = Math.min(
+    MAX_CARD_WIDTH,
+    width - SPACING.md - 2 * CONNECTOR_WIDTH - NEXT_ROUND_VISIBLE_WIDTH,
+  );
   const pairs = chunk(matches, 2);
   const highlightedIndex = highlightedId
     ? pairs.findIndex((pair) => pair.some((match) => includesEntry(match, highlightedId)))

@@ -24,7 +24,7 @@ interface CourtLaneCardProps {
   onEnterScore: OpenMatch;
 }
 
-/** A court with its current match and the next in its queue. The rest of the queue unfolds. */
+/** A court with its current match and the next in its queue. The queue can be expanded. */
 export function CourtLaneCard({ event, lane, onEnterScore }: CourtLaneCardProps): ReactElement {
   const { court, current, queue } = lane;
   const openSheet = useOpenSheet();

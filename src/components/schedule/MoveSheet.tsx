@@ -6,6 +6,7 @@ import { useCommand } from '../../hooks/useCommand';
 import { useLatestEvent } from '../../hooks/useEvent';
 import { useNow } from '../../hooks/useNow';
 import {
+  cancelMove,
   findBestSlot,
   findFixture,
   formatTime,
@@ -63,8 +64,7 @@ export function MoveSheet({
   const refusal = validateMove(snapshot, { matchId, ...chosenSlot }, now);
   const isReady =
     event.status !== 'draft' && findFixture(event, matchId)?.prerequisiteIds.length === 0;
-  const canStart =
-    isReady && event.status === 'live' && snapshot.matches[matchId]?.status !== 'playing';
+  const canStart = isReady && snapshot.matches[matchId]?.status !== 'playing';
 
   async function moveToSlot(slot: CourtSlot): Promise<void> {
     // `now` lags the clock by up to a minute.
@@ -74,6 +74,10 @@ export function MoveSheet({
 
   async function startNow(): Promise<void> {
     if (await runCommand(startMatchNow, { matchId, courtId })) close();
+  }
+
+  async function requeueMatch(): Promise<void> {
+    if (await runCommand(cancelMove, { matchId })) close();
   }
 
   function enterScore(): void {
@@ -118,6 +122,15 @@ export function MoveSheet({
             description="Move to the first free court"
             trailing={<Icon name="arrow-forward" />}
             onPress={() => moveToSlot(bestSlot)}
+          />
+        )}
+        {snapshot.matches[matchId]?.scheduledAt !== undefined && (
+          <ListRow
+            icon="list"
+            title="Back in the queue"
+            description="Cancel its move"
+            trailing={<Icon name="arrow-forward" />}
+            onPress={requeueMatch}
           />
         )}
         {isReady && (

@@ -12,7 +12,7 @@ export function useOpenMatch(snapshot: ScheduledEvent, openScore: OpenMatch): Op
   return (matchId) => {
     const event = getEvent();
     const isWaiting = (event.matches[matchId]?.status ?? 'pending') === 'pending';
-    if (isWaiting)
+    if (isWaiting && event.finishedAt === undefined)
       openSheet(<MoveSheet event={event} matchId={matchId} onEnterScore={openScore} />);
     else openScore(matchId);
   };

@@ -24,7 +24,7 @@ export function DrawActions({ tournament }: { tournament: Tournament }): ReactEl
           icon="swap-vertical"
           title="Swap two lines"
           description="Neither may have started"
-          onPress={() => openSwap()}
+          onPress={openSwap}
         />
         {canAddEntry(tournament) && (
           <ListRow
@@ -44,12 +44,7 @@ export function DraftButtons({ tournament }: { tournament: Tournament }): ReactE
   return (
     <>
       <Button label="Redraw" variant="text" onPress={redraw} />
-      <Button
-        label="Swap"
-        accessibilityLabel="Swap two lines"
-        variant="text"
-        onPress={() => openSwap()}
-      />
+      <Button label="Swap" accessibilityLabel="Swap two lines" variant="text" onPress={openSwap} />
     </>
   );
 }

@@ -28,7 +28,7 @@ export function EntrySheet({ tournament, entry }: EntrySheetProps): ReactElement
   const runCommand = useCommand(tournament);
   const openSheet = useOpenSheet();
   const { close } = useCurrentSheet();
-  const { openSwap } = useDrawEditing(tournament);
+  const { openSwapWith } = useDrawEditing(tournament);
   const name = getEntryName(tournament, entry.id);
   const position = listPositions(tournament.draw).indexOf(entry.id);
 
@@ -38,7 +38,7 @@ export function EntrySheet({ tournament, entry }: EntrySheetProps): ReactElement
 
   function startSwap(): void {
     close();
-    openSwap(position);
+    openSwapWith(position);
   }
 
   function startSubstitution(): void {

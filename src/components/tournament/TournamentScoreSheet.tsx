@@ -6,6 +6,7 @@ import {
   getById,
   getTournamentMatchDetails,
   hasScore,
+  listIdsWithdrawnBy,
   listLoserIds,
   recordResult,
   type Tournament,
@@ -24,17 +25,19 @@ export function TournamentScoreSheet({
   const runCommand = useCommand(tournament);
   const record = tournament.matches[matchId];
   const savedScore = hasScore(record) ? record : undefined;
+  const forfeit = savedScore?.status === 'done' ? undefined : savedScore;
   const isLoserWithdrawn =
-    savedScore && savedScore.status !== 'done'
-      ? listLoserIds(savedScore).every((entryId) => getById(tournament.entries, entryId).withdrawn)
-      : undefined;
+    forfeit &&
+    listLoserIds(forfeit).every((entryId) => getById(tournament.entries, entryId).withdrawn);
+  // A withdrawal that this result did not cause is reversed on the Players tab.
+  const canWithdraw = !isLoserWithdrawn || listIdsWithdrawnBy(tournament, matchId).length > 0;
 
   return (
     <ScoreSheet
       details={getTournamentMatchDetails(tournament, matchId)}
       sport={tournament.sport}
       savedScore={savedScore}
-      canWithdraw={!savedScore?.automatic}
+      canWithdraw={canWithdraw}
       isLoserWithdrawn={isLoserWithdrawn}
       onSave={(score, withdrawLoser) => runCommand(recordResult, { matchId, score, withdrawLoser })}
       onClear={() => runCommand(clearResult, { matchId })}

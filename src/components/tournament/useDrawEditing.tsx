@@ -16,8 +16,8 @@ import { NameListSheet } from '../players/NameListSheet';
 
 interface DrawEditing {
   redraw: () => Promise<boolean>;
-  /** Asks for two positions, or only for the second if `firstPosition` is given. */
-  openSwap: (firstPosition?: number) => void;
+  openSwap: () => void;
+  openSwapWith: (firstPosition: number) => void;
 }
 
 export function useDrawEditing(tournament: Tournament): DrawEditing {
@@ -25,31 +25,32 @@ export function useDrawEditing(tournament: Tournament): DrawEditing {
   const { showError } = useToasts();
   const runCommand = useCommand(tournament);
 
-  function openSwap(first?: number): void {
-    const items = listUnstartedPositions(tournament);
-    if (items.length < 2)
-      return showError('A swap needs two lines that have not started, and there are not two left.');
-    if (first === undefined) {
-      return openSheet(
-        <NameListSheet
-          title="Swap two lines"
-          message="Choose the first. Only lines that have not started are listed."
-          items={items}
-          onSelect={({ id }) => openSwap(id)}
-        />,
-      );
-    }
+  function openSwapWith(first: number): void {
     openSheet(
       <NameListSheet
         title="Swap with"
-        message={`Choose who changes places with ${describePosition(tournament, first)}.`}
-        items={items.filter(({ id }) => id !== first)}
+        message={`Choose who changes places with ${describePosition(tournament, first)}. Only lines that have not started are listed.`}
+        items={listUnstartedPositions(tournament).filter(({ id }) => id !== first)}
         onSelect={({ id }) => runCommand(swapPositions, { first, second: id })}
       />,
     );
   }
 
-  return { redraw: () => runCommand(redrawTournament, undefined), openSwap };
+  function openSwap(): void {
+    const items = listUnstartedPositions(tournament);
+    if (items.length < 2)
+      return showError('A swap needs two lines that have not started, and there are not two left.');
+    openSheet(
+      <NameListSheet
+        title="Swap two lines"
+        message="Choose the first. Only lines that have not started are listed."
+        items={items}
+        onSelect={({ id }) => openSwapWith(id)}
+      />,
+    );
+  }
+
+  return { redraw: () => runCommand(redrawTournament, undefined), openSwap, openSwapWith };
 }
 
 function listUnstartedPositions(

@@ -1,6 +1,6 @@
 import { deburr } from 'es-toolkit';
 
-export const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 
 // Control characters, zero-width spaces and bidirectional marks. The zero-width joiner and
 // non-joiner are kept, because emoji sequences and Persian spelling need them.

@@ -123,6 +123,18 @@ export const moveMatch: Command<ScheduledEvent, MoveInput> = (event, input, { no
   return { ...change, notice: change.notice ?? description };
 };
 
+/** Returns a moved match to the queue. */
+export const cancelMove: Command<ScheduledEvent, { matchId: string }> = (
+  event,
+  { matchId },
+  { now },
+) => {
+  if (event.matches[matchId]?.scheduledAt === undefined) return NOT_MOVABLE;
+  const edited = requeueMatches(event, (match) => match.id === matchId, now);
+  const description = `Put ${formatPairing(getMatchDetails(event, matchId))} back in the queue`;
+  return rescheduleEvent(event, edited, { type: 'cancel_move', description }, now);
+};
+
 /** Starts a ready match at once, checking its entries in. A match on that court is requeued. */
 export const startMatchNow: Command<ScheduledEvent, Omit<MoveInput, 'start'>> = (
   event,

@@ -13,7 +13,7 @@ const ROUND_NAMES_BY_MATCH_COUNT: Record<number, string> = {
 };
 
 /** "Semi-final" or "Round of 16" */
-export function getRoundName({ roundMatchCount }: MatchNode): string {
+function getRoundName({ roundMatchCount }: MatchNode): string {
   return ROUND_NAMES_BY_MATCH_COUNT[roundMatchCount] ?? `Round of ${roundMatchCount * 2}`;
 }
 

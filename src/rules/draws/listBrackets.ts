@@ -1,17 +1,19 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy, union } from 'es-toolkit';
 
-import { getAt, memoizeByIdentity } from '../common';
+import { getAt, getById, memoizeByIdentity } from '../common';
 import type { Tournament } from '../model';
-import { getSlotEntryId, type DrawMatch } from './drawMatch';
+import { getSlotEntryId, isNoShow, type DrawMatch } from './drawMatch';
 import { rankGroup, type GroupTable } from './rankGroup';
 import { resolveDraw } from './resolveDraw';
 import type { Stage } from './wiring';
 
 export interface Bracket {
   stage: Stage;
-  /** The rounds to show, which leaves out any made only of byes. */
+  /** The rounds to show, without any before the final that are made only of byes. */
   rounds: DrawMatch[][];
   final: DrawMatch;
+  /** The champion's last win, which is the final unless that was a bye. */
+  decidingMatch?: DrawMatch;
   championId?: string;
 }
 
@@ -20,16 +22,20 @@ export const listBrackets = memoizeByIdentity((tournament: Tournament): Bracket[
   return Object.values(groupBy(bracketMatches, ({ node }) => node.stage.id)).map((matches) => {
     const final = getAt(matches, matches.length - 1);
     const winnerId = getSlotEntryId(final.winner);
-    // An entry that reached the end through byes alone has won nothing.
-    const hasWonMatch = matches.some(
-      (match) => match.score && getSlotEntryId(match.winner) === winnerId,
+    const wins = matches.filter(
+      (match) => match.score && winnerId && getSlotEntryId(match.winner) === winnerId,
     );
+    // Byes alone win no title, and nor do walkovers alone for an entry that has since withdrawn.
+    const isWithdrawn = winnerId !== undefined && getById(tournament.entries, winnerId).withdrawn;
+    const decidingMatch = isWithdrawn && wins.every(isNoShow) ? undefined : wins.at(-1);
     const rounds = Object.values(groupBy(matches, ({ node }) => node.round));
+    const playedRounds = rounds.filter((round) => round.some((match) => match.status !== 'bye'));
     return {
       stage: final.node.stage,
-      rounds: rounds.filter((round) => round.some((match) => match.status !== 'bye')),
+      rounds: playedRounds.length > 0 ? union(playedRounds, rounds.slice(-1)) : [],
       final,
-      championId: hasWonMatch ? winnerId : undefined,
+      decidingMatch,
+      championId: decidingMatch && winnerId,
     };
   });
 });

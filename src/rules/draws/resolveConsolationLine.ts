@@ -15,7 +15,7 @@ export function resolveConsolationLine(
   const advancedId = getSlotEntryId(firstMatch.winner);
   if (loser.kind !== 'bye' || !tournament.config.firstMatchConsolation || !advancedId) return loser;
 
-  const nextMatch = findNextMatch(matches, node);
+  const nextMatch = findNextMatch(matches, node, advancedId);
   // The loser of the final, which has no next node, never joins the consolation.
   if (!nextMatch?.node.nextNode) return BYE;
   if (isUnfinished(nextMatch))
@@ -24,11 +24,17 @@ export function resolveConsolationLine(
   return getSlotEntryId(nextLoser) === advancedId ? nextLoser : BYE;
 }
 
-/** The first match after `node` on the winner's path that is not a bye. */
-function findNextMatch(matches: DrawMatch[], { nextNode }: MatchNode): DrawMatch | undefined {
+/** The first match after `node` that `entryId` does not pass through a bye or a no-show. */
+function findNextMatch(
+  matches: DrawMatch[],
+  { nextNode }: MatchNode,
+  entryId: string,
+): DrawMatch | undefined {
   if (!nextNode) return undefined;
   const match = getAt(matches, nextNode.index);
-  return match.status === 'bye' ? findNextMatch(matches, nextNode) : match;
+  const isUnopposed =
+    (match.status === 'bye' || isNoShow(match)) && getSlotEntryId(match.winner) === entryId;
+  return isUnopposed ? findNextMatch(matches, nextNode, entryId) : match;
 }
 
 /** The loser of `match`, or a bye if the loser was a no-show who is out of the event. */

@@ -1,6 +1,6 @@
 // The one resolver: it derives every side, status and winner from the wiring and the stored facts.
 import { getAt, getById, memoizeByIdentity } from '../common';
-import { getOppositeSide, hasScore, type Score, type Tournament } from '../model';
+import { getOppositeSide, hasEnteredScore, hasScore, type Score, type Tournament } from '../model';
 import type { DrawMatch, Slot } from './drawMatch';
 import { rankGroup } from './rankGroup';
 import { resolveConsolationLine } from './resolveConsolationLine';
@@ -55,7 +55,9 @@ function resolveMatch(tournament: Tournament, node: MatchNode, a: Slot, b: Slot)
   if (score) {
     const sides = { a, b };
     const winner = score.winner ? sides[score.winner] : BYE;
-    const loser = score.winner ? sides[getOppositeSide(score.winner)] : BYE;
+    // An entry that forfeits through a withdrawal enters no other bracket.
+    const loser =
+      score.winner && hasEnteredScore(record) ? sides[getOppositeSide(score.winner)] : BYE;
     return { node, a, b, status: score.status, winner, loser, score, record };
   }
 

@@ -1,3 +1,5 @@
+import { isNotNil } from 'es-toolkit';
+
 import { hasKnownStrength, sortByStrength } from '../entries';
 import type { Player, Random } from '../model';
 
@@ -53,6 +55,6 @@ export interface DrawEntry {
 /** The seeded entries in seed order. */
 export function listSeeds<Item extends DrawEntry>(entries: Item[]): Item[] {
   return entries
-    .filter((entry) => entry.seed !== undefined)
+    .filter((entry) => isNotNil(entry.seed))
     .sort((first, second) => (first.seed ?? 0) - (second.seed ?? 0));
 }

@@ -13,15 +13,17 @@ export interface Pairing {
 export function pairPlayers(players: Player[], category: Category, random: Random): Pairing {
   const sortedPlayers = sortByStrength(players, (player) => [player], random);
   const middleIndex = Math.floor(sortedPlayers.length / 2);
-  const [firsts, seconds] =
+  const [firstPartners, secondPartners] =
     category === 'mixed'
       ? splitByGender(sortedPlayers)
       : [sortedPlayers.slice(0, middleIndex), sortedPlayers.slice(middleIndex)];
 
-  const pairs = range(Math.min(firsts.length, seconds.length)).map((index): [Player, Player] => [
-    getAt(firsts, index),
-    getAt(seconds, seconds.length - 1 - index),
-  ]);
+  const pairs = range(Math.min(firstPartners.length, secondPartners.length)).map(
+    (index): [Player, Player] => [
+      getAt(firstPartners, index),
+      getAt(secondPartners, secondPartners.length - 1 - index),
+    ],
+  );
   const pairedPlayers = new Set(pairs.flat());
   return { pairs, unpairedPlayers: players.filter((player) => !pairedPlayers.has(player)) };
 }

@@ -43,13 +43,13 @@ export function listCorrectionMoves(league: League): ProposedMove[] {
     const earnedBox = listPeriodBoxes(league).find((other) => isSamePosition(other, earned));
     if (!currentBox || !earnedBox || !isSamePosition(currentBox, applied)) return [];
     // If the entry that overtook this one filled a vacancy in the same box, they only trade reasons.
-    const hasTradedReasons = changes.some(
+    const hasSwappedReasons = changes.some(
       (other) =>
         other.currentBox === currentBox &&
         isSamePosition(other.earned, applied) &&
         isSamePosition(other.applied, earned),
     );
-    if (hasTradedReasons) return [];
+    if (hasSwappedReasons) return [];
     return {
       entryId,
       kind: getMoveDirection(currentBox, earnedBox),

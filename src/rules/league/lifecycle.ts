@@ -26,7 +26,9 @@ export function getNextPeriodDates(league: League, now: Timestamp): PeriodDates 
   const start = league.status === 'draft' ? period.start : getClosingDate(period, now);
   const { end } = league.reviewOptions;
   const isEndValid = end !== undefined && end >= start;
-  return { start, end: isEndValid ? end : getPeriodEnd(start, league.config.periodDays) };
+  const defaultEnd =
+    league.status === 'draft' ? period.end : getPeriodEnd(start, league.config.periodDays);
+  return { start, end: isEndValid ? end : defaultEnd };
 }
 
 /** Today, or the period's first day if that is still to come. */

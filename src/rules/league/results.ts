@@ -21,8 +21,8 @@ function getEditablePeriod(league: League, pairing: BoxPairing): Period | Refusa
   if (period.status === 'review') {
     return createRefusal('not_started', 'Start the first period before entering a score.');
   }
-  const areBoxMates = a !== b && box.entryIds.includes(a) && box.entryIds.includes(b);
-  if (areBoxMates || league.matches[getFixtureId(pairing)]) return period;
+  const areInSameBox = a !== b && box.entryIds.includes(a) && box.entryIds.includes(b);
+  if (areInSameBox || league.matches[getFixtureId(pairing)]) return period;
   return createRefusal('no_fixture', `Those two have no fixture in ${box.name}.`);
 }
 

@@ -16,8 +16,10 @@ export interface Entry {
   wildcard: boolean;
   checkedIn: boolean;
   withdrawn: boolean;
-  /** The entry withdrew after its group was complete, so it keeps its place in the group. */
+  /** The entry withdrew after its rank in its group became final, so it keeps that rank. */
   withdrawnAfterGroup?: boolean;
+  /** The match whose walkover or retirement caused the withdrawal, if one did. */
+  withdrawalMatchId?: string;
   arriveAt?: Timestamp;
   leaveAt?: Timestamp;
 }

@@ -47,12 +47,23 @@ export function createCourtState(event: DayEvent, fixtures: Fixture[], now: Time
     } else {
       state.assignedCourtIds.set(fixture.id, record.courtId);
       if (record.scheduledAt !== undefined) {
-        state.pinned.push(createBooking(fixture, record.courtId, record.scheduledAt));
+        const booking = createBooking(fixture, record.courtId, record.scheduledAt);
+        state.pinned.push({ ...booking, awaitedIds: getAwaitedIds(fixture, fixtures) });
       }
     }
   }
   state.pinned.sort((first, second) => first.start - second.start);
   return state;
+}
+
+/** The transitive prerequisites of `fixture`. `fixtures` is in dependency order. */
+function getAwaitedIds(fixture: Fixture, fixtures: Fixture[]): Set<string> {
+  const awaitedIds = new Set(fixture.prerequisiteIds);
+  for (const { id, prerequisiteIds } of [...fixtures].reverse()) {
+    if (awaitedIds.has(id))
+      prerequisiteIds.forEach((prerequisiteId) => awaitedIds.add(prerequisiteId));
+  }
+  return awaitedIds;
 }
 
 function getLastFinishTimes(event: DayEvent): Map<string, Timestamp> {

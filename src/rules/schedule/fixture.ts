@@ -26,6 +26,8 @@ export interface CourtSlot {
 export interface Booking extends CourtSlot {
   fixture: Fixture;
   end: Timestamp;
+  /** For a moved match, its direct and indirect prerequisites, which never clash with it. */
+  awaitedIds?: Set<string>;
 }
 
 export function createBooking(fixture: Fixture, courtId: string, start: Timestamp): Booking {
@@ -47,6 +49,7 @@ export function findClash(bookings: Booking[], candidate: Booking): Booking | un
   return bookings.find(
     (booking) =>
       booking.fixture.id !== candidate.fixture.id &&
+      !booking.awaitedIds?.has(candidate.fixture.id) &&
       booking.start < candidate.end &&
       candidate.start < booking.end &&
       (booking.courtId === candidate.courtId ||

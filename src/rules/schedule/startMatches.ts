@@ -19,12 +19,12 @@ export function startMatches(
 
   // A moved match holds its court and players, unless its time has come and it is not ready.
   const heldBookings: Booking[] = [];
-  for (const { fixture, courtId, start } of state.pinned) {
+  for (const { fixture, courtId, start, awaitedIds } of state.pinned) {
     const isDue = start <= now;
     if (isDue && !isReady(fixture)) continue;
     const booking = createBooking(fixture, courtId, Math.max(start, now));
     if (isDue && !findClash(state.playing, booking)) startBooking(booking);
-    else heldBookings.push(booking);
+    else heldBookings.push({ ...booking, awaitedIds });
   }
 
   const busyCourtIds = new Set(state.playing.map((booking) => booking.courtId));

@@ -1,3 +1,5 @@
+import { isNotNil } from 'es-toolkit';
+
 import type { MatchFormat, SetScore, Side } from '../model';
 import { isTiebreakSet, judgeSet } from './judgeSet';
 import { getSetLabel, MATCH_FORMATS, type SetRule } from './matchFormats';
@@ -9,7 +11,7 @@ export type ScoreVerdict =
 
 /** Judges `sets` by the rules of `format`. `unfinished` is a score that play can reach. */
 export function judgeScore(format: MatchFormat, sets: SetScore[]): ScoreVerdict {
-  const invalidIndex = sets.findIndex(({ a, b, tb = 0 }) => ![a, b, tb].every(isCount));
+  const invalidIndex = sets.findIndex(({ a, b, tb }) => ![a, b, tb ?? 0].every(isCount));
   if (invalidIndex >= 0) {
     return rejectScore(`${getSetLabel(format, invalidIndex)} needs a whole number for each side.`);
   }
@@ -51,7 +53,7 @@ function judgeSets(format: MatchFormat, sets: SetScore[]): ScoreVerdict {
       const message = `${label} is unfinished at ${set.a}–${set.b}. ${describeEnding(rule, set)}`;
       return { kind: index === sets.length - 1 ? 'unfinished' : 'impossible', message };
     }
-    if (set.tb !== undefined && !isTiebreakSet(rule, set)) {
+    if (isNotNil(set.tb) && !isTiebreakSet(rule, set)) {
       return rejectScore(`${label} had no tiebreak at ${set.a}–${set.b}. Remove its points.`);
     }
     const setWinner = set.a > set.b ? 'a' : 'b';

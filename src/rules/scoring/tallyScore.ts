@@ -32,9 +32,9 @@ export function tallyScore(format: MatchFormat, { status, winner, sets }: Score)
     gamesA += isMatchTiebreak ? wonByA : a;
     gamesB += isMatchTiebreak ? wonByB : b;
   }
-  if (status === 'done' || !winner) return { setsA, setsB, gamesA, gamesB };
+  if (!winner) return { setsA, setsB, gamesA, gamesB };
 
-  // The winner of a stopped match is awarded the sets still needed.
+  // The winner is awarded the sets still needed, which is none if the match was completed.
   const gamesPerSet = status === 'walkover' ? WALKOVER_GAMES_PER_SET : 0;
   return winner === 'a'
     ? { setsA: setsToWin, setsB, gamesA: gamesA + (setsToWin - setsA) * gamesPerSet, gamesB }

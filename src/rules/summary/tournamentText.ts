@@ -13,7 +13,7 @@ import { CATEGORY_LABELS, getEntryName } from '../events';
 import type { Tournament } from '../model';
 import { formatPairing, getCourtName } from '../schedule';
 import { describeResult } from '../scoring';
-import { getNodeFormat, listChampions, listStandings } from '../tournament';
+import { getNodeFormat, listChampions, listStandings, listTournamentFixtures } from '../tournament';
 import { createBlock, describeEvent, joinBlocks } from './textBlocks';
 
 /** "Sat 9 Jan 2027 · Tennis · Ladies’ singles" */
@@ -36,15 +36,19 @@ export function buildTournamentSummary(tournament: Tournament): string {
     ({ title, entryId }) => `${title}: ${getEntryName(tournament, entryId)}`,
   );
   const finals = listBrackets(tournament)
-    .filter(({ final }) => final.record && final.score)
-    .map(({ final }) => `${getMatchTitle(final.node)}: ${describeMatch(tournament, final)}`);
+    .flatMap(({ decidingMatch }) => decidingMatch ?? [])
+    .map((match) => `${getMatchTitle(match.node)}: ${describeMatch(tournament, match)}`);
   const standings = listStandings(tournament).map(
     ({ entryId, position, description }) =>
       `${position ? `${position}.` : '–'} ${getEntryName(tournament, entryId)}${description ? ` (${description})` : ''}`,
   );
   const isClosed = tournament.finishedAt !== undefined;
+  const unplayedCount = listTournamentFixtures(tournament).length;
   return joinBlocks([
     [tournament.name, describeTournament(tournament)],
+    isClosed && unplayedCount > 0
+      ? [`Play stopped with ${formatCount(unplayedCount, 'match', 'matches')} unplayed.`]
+      : [],
     champions,
     finals,
     createBlock(isClosed ? 'Final standings' : 'Standings so far', standings),
@@ -85,9 +89,11 @@ function describeMatch(tournament: Tournament, match: DrawMatch): string {
     a: describeSeededSlot(tournament, match.a),
     b: describeSeededSlot(tournament, match.b),
   };
-  if (match.score)
+  if (match.score && match.record)
     return describeResult(getNodeFormat(tournament, match.node), match.score, sideNames);
   const pairing = formatPairing({ sideNames });
+  if (match.score)
+    return `${pairing} (walkover: ${sideNames[match.score.winner === 'a' ? 'b' : 'a']} has withdrawn)`;
   return match.status === 'playing'
     ? `${pairing} (on ${getCourtName(tournament, match.record?.courtId)})`
     : pairing;

@@ -1,3 +1,4 @@
+export * from './champions';
 export * from './completeChange';
 export * from './createTournament';
 export * from './drawPositions';

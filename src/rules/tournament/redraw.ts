@@ -70,7 +70,7 @@ function redrawEntries(
   const refusal = validateEntryCount(edited.config.format, oldEntries.length);
   if (refusal) return refusal;
 
-  // Seeds close up after a removal, and a smaller draw has room for fewer.
+  // Seeds are renumbered after a removal, and a smaller draw has room for fewer.
   const seeds = listSeeds(oldEntries).slice(0, getMaxSeedCount(oldEntries.length));
   const entries = oldEntries.map((entry) => ({
     ...entry,

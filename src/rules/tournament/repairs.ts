@@ -38,13 +38,25 @@ export function describePosition(tournament: Tournament, position: number): stri
   return tournament.draw.lines[position] === null ? `the bye beside ${name}` : name;
 }
 
+function validateFillable(tournament: Tournament, lineIndex: number): Refusal | undefined {
+  if (tournament.draw.lines[lineIndex] !== null)
+    return createRefusal('not_a_bye', 'That line is not a bye.');
+  const holderId = getPositionOwnerId(tournament, lineIndex);
+  return getById(tournament.entries, holderId).withdrawn
+    ? createRefusal(
+        'holder_withdrawn',
+        `${getEntryName(tournament, holderId)} has withdrawn. Substitute them instead.`,
+      )
+    : validateUnstarted(tournament, lineIndex);
+}
+
 /** The byes that can still be filled. Those of unseeded entries come first, and seed 1's last. */
 export function listFillableByes(tournament: Tournament): number[] {
   const { lines } = tournament.draw;
   const getHolderSeed = (lineIndex: number): number =>
     getById(tournament.entries, getPositionOwnerId(tournament, lineIndex)).seed ?? lines.length;
   return [...lines.keys()]
-    .filter((lineIndex) => lines[lineIndex] === null && !validateUnstarted(tournament, lineIndex))
+    .filter((lineIndex) => !validateFillable(tournament, lineIndex))
     .sort((first, second) => getHolderSeed(second) - getHolderSeed(first));
 }
 
@@ -125,10 +137,8 @@ export const fillBye: Command<Tournament, { lineIndex: number; players: Player[]
   { lineIndex, players },
   { now, createId },
 ) => {
-  if (tournament.draw.lines[lineIndex] !== null)
-    return createRefusal('not_a_bye', 'That line is not a bye.');
   const refusal =
-    validateUnstarted(tournament, lineIndex) ?? validateTournamentEntry(tournament, players);
+    validateFillable(tournament, lineIndex) ?? validateTournamentEntry(tournament, players);
   if (refusal) return refusal;
 
   const edited = insertAtPosition(tournament, lineIndex, createId(), players);

@@ -1,7 +1,7 @@
 import { difference, omit } from 'es-toolkit';
 
-import { findDrawMatch } from '../draws';
-import { isSameResult } from '../events';
+import { findDrawMatch, type DrawMatch } from '../draws';
+import { getEntryName, isSameResult } from '../events';
 import {
   createRefusal,
   hasEnteredScore,
@@ -9,13 +9,14 @@ import {
   type Match,
   type Score,
   type Tournament,
+  type Warning,
 } from '../model';
 import { formatPairing, putRecords } from '../schedule';
 import { createClearWarning, describeResult, validateScore } from '../scoring';
 import { completeChange } from './completeChange';
 import { createDrawRecord } from './reconcileRecords';
 import { getDrawMatchDetails } from './tournamentFixtures';
-import { listLoserIds, markReinstated, markWithdrawn } from './withdrawals';
+import { listIdsWithdrawnBy, listLoserIds, markReinstated, markWithdrawn } from './withdrawals';
 
 export interface ResultInput {
   matchId: string;
@@ -49,10 +50,10 @@ export const recordResult: Command<Tournament, ResultInput> = (
     startedAt: match.record?.startedAt,
     finishedAt: match.record?.finishedAt ?? now,
   };
-  const withdrawnIds = withdrawLoser ? listForfeitingIds(record) : [];
-  const reinstatedIds = difference(listForfeitingIds(match.record), withdrawnIds);
+  const withdrawnIds = withdrawLoser && score.status !== 'done' ? listLoserIds(record) : [];
+  const reinstatedIds = difference(listIdsWithdrawnBy(tournament, matchId), withdrawnIds);
   const withEntries = withdrawnIds.reduce(
-    markWithdrawn,
+    (state, entryId) => markWithdrawn(state, entryId, matchId),
     reinstatedIds.reduce(markReinstated, tournament),
   );
 
@@ -70,7 +71,8 @@ export const recordResult: Command<Tournament, ResultInput> = (
     now,
     matchId,
   );
-  return { ...change, notice: change.notice ?? `Saved: ${description}` };
+  const warning = change.warning ?? getWithdrawnWinnerWarning(withEntries, match, score);
+  return { ...change, warning, notice: change.notice ?? `Saved: ${description}` };
 };
 
 /** Deletes a result, which returns the match to the queue. */
@@ -90,14 +92,25 @@ export const clearResult: Command<Tournament, { matchId: string }> = (
     return createRefusal('no_result', 'This match has no result to clear.');
 
   const cleared = { ...tournament, matches: omit(tournament.matches, [matchId]) };
-  const edited = listForfeitingIds(match.record).reduce(markReinstated, cleared);
+  const edited = listIdsWithdrawnBy(tournament, matchId).reduce(markReinstated, cleared);
   const pairing = formatPairing(getDrawMatchDetails(tournament, match));
   const action = { type: 'clear_result', description: `Cleared the result of ${pairing}` };
   const change = completeChange(tournament, edited, action, now, matchId);
   return { ...change, warning: change.warning ?? createClearWarning(pairing) };
 };
 
-/** The entries that retired from, or did not turn up for, a match that the organiser scored. */
-function listForfeitingIds(record: Match | undefined): string[] {
-  return hasEnteredScore(record) && record.status !== 'done' ? listLoserIds(record) : [];
+/** The warning for a `score` that newly advances a withdrawn entry through a bracket. */
+function getWithdrawnWinnerWarning(
+  tournament: Tournament,
+  match: DrawMatch,
+  { winner }: Score,
+): Warning | undefined {
+  if (!winner || winner === match.score?.winner || !match.node.nextNode) return undefined;
+  const slot = match[winner];
+  if (slot.kind !== 'entry' || !tournament.entries[slot.entryId]?.withdrawn) return undefined;
+  return {
+    title: 'The winner has withdrawn',
+    message: `${getEntryName(tournament, slot.entryId)} will give a walkover in the next round, unless you reinstate them on the Players tab.`,
+    confirmLabel: 'Save anyway',
+  };
 }

@@ -6,18 +6,12 @@ import {
   getSlotEntryId,
   isUnfinished,
   listBrackets,
-  listGroupTables,
   listSlotEntryIds,
   resolveDraw,
+  type DrawMatch,
 } from '../draws';
-import type { Bracket, DrawMatch } from '../draws';
 import { getEntryName } from '../events';
 import type { Tournament } from '../model';
-
-export interface Champion {
-  title: string;
-  entryId: string;
-}
 
 export interface Standing {
   entryId: string;
@@ -27,47 +21,34 @@ export interface Standing {
   description: string;
 }
 
-/** The winners so far of each bracket or, without finals, of each group. */
-export function listChampions(tournament: Tournament): Champion[] {
-  if (tournament.config.format === 'rr_groups') {
-    return listGroupTables(tournament).flatMap(({ stage, rows: [leader], isComplete }) =>
-      isComplete && leader ? [{ title: getChampionTitle(stage), entryId: leader.entryId }] : [],
-    );
-  }
-  return listBrackets(tournament).flatMap(({ stage, championId }) =>
-    championId ? [{ title: getChampionTitle(stage), entryId: championId }] : [],
-  );
-}
-
-/** How far each entry in a bracket has got. Those still playing come first, then the rest by position. */
+/** How far each entry in a bracket has got. Those still in come first, then the rest by position. */
 export function listStandings(tournament: Tournament): Standing[] {
-  const brackets = listBrackets(tournament);
   const rows = [...getLastMatches(tournament)].map(([entryId, matches]) => {
-    const shownMatches = tournament.config.format === 'compass' ? matches.slice(-1) : matches;
-    const descriptions = shownMatches.map((match) => describeProgress(entryId, match, brackets));
-    if (getById(tournament.entries, entryId).withdrawn) descriptions.push('Withdrew');
-
     const rankedMatches = matches.filter(({ node }) => node.stage.kind !== 'consolation');
     const rankedMatch = getAt(rankedMatches, rankedMatches.length - 1);
-    const isPlaying = isUnfinished(rankedMatch);
-    const position = getPosition(entryId, rankedMatch);
-    const description = descriptions.filter(Boolean).join(' · ');
     return {
-      standing: { entryId, position: isPlaying ? undefined : position, description },
-      isPlaying,
-      position,
-      consolationPosition: getPosition(entryId, getAt(matches, matches.length - 1)),
+      entryId,
       name: getEntryName(tournament, entryId),
+      description: describeEntry(tournament, entryId, matches),
+      isStillIn: isUnfinished(rankedMatch),
+      rank: getRank(entryId, rankedMatch),
+      consolationRank: getRank(entryId, getAt(matches, matches.length - 1)),
     };
   });
   rows.sort(
     (first, second) =>
-      Number(second.isPlaying) - Number(first.isPlaying) ||
-      first.position - second.position ||
-      first.consolationPosition - second.consolationPosition ||
+      Number(second.isStillIn) - Number(first.isStillIn) ||
+      first.rank - second.rank ||
+      first.consolationRank - second.consolationRank ||
       compareNames(first.name, second.name),
   );
-  return rows.map(({ standing }) => standing);
+
+  // In a compass, an entry that is still in can finish below one that has finished.
+  const isProvisional = tournament.config.format === 'compass' && rows.some((row) => row.isStillIn);
+  return rows.map(({ entryId, description, isStillIn, rank }) => {
+    const position = rows.findIndex((row) => !row.isStillIn && row.rank === rank) + 1;
+    return { entryId, description, position: isStillIn || isProvisional ? undefined : position };
+  });
 }
 
 /** By entry id, the entry's furthest match in each bracket that it has reached, in bracket order. */
@@ -85,28 +66,43 @@ function getLastMatches(tournament: Tournament): Map<string, DrawMatch[]> {
   return lastMatches;
 }
 
-/** The position in its bracket of an entry that gets no further than `match`. */
-function getPosition(entryId: string, { node, winner }: DrawMatch): number {
-  const { winnerPosition = 1 } = node.stage;
-  return getSlotEntryId(winner) === entryId
-    ? winnerPosition
-    : winnerPosition + node.roundMatchCount;
+/** The sort key, lower being better, of an entry that gets no further than `match`. */
+function getRank(entryId: string, { node, winner, score }: DrawMatch): number {
+  const { kind, winnerPosition = 1 } = node.stage;
+  if (getSlotEntryId(winner) === entryId) return winnerPosition;
+  // A compass entry that stops before a final has left the event, and ranks last.
+  if (kind === 'direction' && score && node.nextNode) return Number.MAX_SAFE_INTEGER;
+  // Two entries that did not turn up rank just below the round's other losers.
+  return winnerPosition + node.roundMatchCount + (score && !score.winner ? 0.5 : 0);
+}
+
+function describeEntry(tournament: Tournament, entryId: string, matches: DrawMatch[]): string {
+  const shownMatches = tournament.config.format === 'compass' ? matches.slice(-1) : matches;
+  const descriptions = shownMatches.map((match) => describeProgress(tournament, entryId, match));
+  if (getById(tournament.entries, entryId).withdrawn) descriptions.push('Withdrew');
+  return descriptions.filter(Boolean).join(' · ');
 }
 
 function describeProgress(
+  tournament: Tournament,
   entryId: string,
   match: DrawMatch,
-  brackets: Bracket[],
 ): string | undefined {
-  const { node } = match;
-  const prefix = node.stage.kind === 'main' ? '' : `${node.stage.name} `;
-  const roundText = `${node.stage.kind === 'consolation' ? prefix.toLowerCase() : prefix}${getRoundHeading(node).toLowerCase()}`;
-  if (isUnfinished(match)) return `In the ${roundText}`;
-  if (brackets.some(({ final, championId }) => final === match && championId === entryId)) {
-    return getChampionTitle(node.stage);
-  }
-  if (match.status === 'bye') return undefined;
+  const { node, score } = match;
+  const { kind, name } = node.stage;
+  const prefix = kind === 'main' ? '' : `${name} `;
+  const roundText =
+    (kind === 'consolation' ? prefix.toLowerCase() : prefix) + getRoundHeading(node).toLowerCase();
+  const isChampion = listBrackets(tournament).some(
+    ({ stage, championId }) => stage === node.stage && championId === entryId,
+  );
+
+  if (isChampion) return getChampionTitle(node.stage);
+  if (isUnfinished(match))
+    return `${tournament.finishedAt === undefined ? 'In' : 'Reached'} the ${roundText}`;
+  if (!score || getSlotEntryId(match.winner) === entryId)
+    return kind === 'consolation' ? undefined : `Reached the ${roundText}`;
+  if (!score.winner) return `${getMatchTitle(node)} not played`;
   if (node.nextNode) return `Lost in the ${roundText}`;
-  if (!match.score?.winner) return `${getMatchTitle(node)} not played`;
   return prefix ? `${prefix}runner-up` : 'Runner-up';
 }

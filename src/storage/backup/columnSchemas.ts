@@ -18,21 +18,21 @@ export const isoDate = z.iso.date();
 export const clockTime = z.iso.time({ precision: -1 });
 export const timestamp = z.iso.datetime().transform(Date.parse);
 
-export function integerBetween(min: number, max: number): z.ZodType<number> {
+export function createIntegerSchema(min: number, max: number): z.ZodType<number> {
   return z.int().min(min).max(max);
 }
 
 /** Accepts the keys of `table`, which ties the schema to a table of labels or rules. */
-export function keyOf<Key extends string>(table: Record<Key, unknown>): z.ZodType<Key> {
+export function createKeySchema<Key extends string>(table: Record<Key, unknown>): z.ZodType<Key> {
   return z.literal(Object.keys(table) as Key[]);
 }
 
 /** Decodes NULL to undefined. */
-export function nullable<Value>(schema: z.ZodType<Value>): z.ZodType<Value | undefined> {
+export function allowNull<Value>(schema: z.ZodType<Value>): z.ZodType<Value | undefined> {
   return schema.nullable().transform((value) => value ?? undefined);
 }
 
-export function json<Value>(schema: z.ZodType<Value>): z.ZodType<Value> {
+export function decodeJson<Value>(schema: z.ZodType<Value>): z.ZodType<Value> {
   return z.string().transform(parseJson).pipe(schema);
 }
 

@@ -57,6 +57,7 @@ export const entriesTable = defineTable<Entry>('entries', ['event_id', 'id'], {
   checkedIn: 'boolean',
   withdrawn: 'boolean',
   withdrawnAfterGroup: 'boolean',
+  withdrawalMatchId: 'scalar',
   arriveAt: 'timestamp',
   leaveAt: 'timestamp',
 });

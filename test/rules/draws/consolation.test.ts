@@ -194,3 +194,10 @@ describe('first-match consolation', () => {
     expect(Math.min(...matchCounts)).toBeGreaterThanOrEqual(2);
   });
 });
+
+test('a bye and then a no-show opponent still leave an entry its consolation line', () => {
+  const afterFirstRound = playAll(createLive(15, TWO_MATCHES), 'main-R1');
+  const afterSecondRound = playAll(recordWalkover(afterFirstRound, 'main-R2-1', 'a'), 'main-R2');
+  const tournament = recordWin(afterSecondRound, 'main-R3-1', 'b');
+  expect(getSideIds(tournament, 'cons-R1-1')[0]).toBe(tournament.draw.lines[0]);
+});

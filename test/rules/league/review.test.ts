@@ -1,5 +1,6 @@
 import {
   addJoiner,
+  editLeagueDetails,
   getEntryPlayers,
   moveInReview,
   planNextPeriod,
@@ -139,4 +140,13 @@ describe('a player who changes partner', () => {
 
     expect(startNextPeriod(staying, undefined, createContext()).code).toBe('already_entered');
   });
+});
+
+test('the first period keeps an end date that was edited in the draft', () => {
+  const draft = runCommand(createDraftLeague(8), editLeagueDetails, {
+    name: 'Boxes',
+    end: '2027-03-31',
+  });
+
+  expect(runCommand(draft, startNextPeriod).periods[0].end).toBe('2027-03-31');
 });

@@ -1,4 +1,5 @@
 import {
+  cancelMove,
   findBestSlot,
   moveMatch,
   refreshEvent,
@@ -122,15 +123,19 @@ test('a moved final keeps its court and time as its sides are decided', () => {
   });
 });
 
-test('a final moved to too early a time does not block its semi-finals for good', () => {
-  const draft = createDraft(4, { courtCount: 1 });
-  const live = runCommand(
-    runCommand(draft, moveMatch, createMove(draft, 'main-R2-1', 1, '10:30')),
-    startPlay,
+test('a moved final does not block the semi-final that it waits for', () => {
+  const live = createLive(4, { courtCount: 1 });
+  const moved = runCommand(live, moveMatch, createMove(live, 'main-R2-1', 1, '12:30'));
+  const tournament = recordWin(moved, 'main-R1-1', 'a', getTimeOfDay('11:25'));
+  expect(getMatchStatus(tournament, 'main-R1-2')).toBe('playing');
+});
+
+test('cancelling a move lets the match start at once', () => {
+  const live = createLive(2);
+  const moved = runCommand(live, moveMatch, createMove(live, 'main-R1-1', 1, '15:00'));
+  expect(getMatchStatus(runCommand(moved, cancelMove, { matchId: 'main-R1-1' }), 'main-R1-1')).toBe(
+    'playing',
   );
-  expect(
-    getMatchStatus(refreshEvent(live, createContext(getTimeOfDay('10:30'))).event, 'main-R1-1'),
-  ).toBe('playing');
 });
 
 test('a time after midnight is read as the next day', () => {

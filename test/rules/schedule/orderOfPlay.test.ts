@@ -32,14 +32,14 @@ function checkDraft(entryCount, options) {
 
 /** Scores all the matches on court each hour, one at a time. Returns the matches of each hour. */
 function playHourly(liveTournament) {
-  const waves = [];
+  const matchesByHour = [];
   let tournament = liveTournament;
   while (listPlayingMatches(tournament).length > 0) {
-    waves.push(listPlayingMatches(tournament));
-    for (const { id } of waves.at(-1))
-      tournament = recordWin(tournament, id, 'a', START_TIME + waves.length * HOUR_MS);
+    matchesByHour.push(listPlayingMatches(tournament));
+    for (const { id } of matchesByHour.at(-1))
+      tournament = recordWin(tournament, id, 'a', START_TIME + matchesByHour.length * HOUR_MS);
   }
-  return waves;
+  return matchesByHour;
 }
 
 /** Hu's bound: the matches with a chain of at least k after them must end k slots before the finish. */

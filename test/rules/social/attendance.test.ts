@@ -53,7 +53,7 @@ describe('late arrival', () => {
     expect(listPlayingIds(social, 2).sort()).toEqual([...social.rounds[0].restingIds].sort());
   });
 
-  test('the newcomer starts on the lowest rest count and owes no rests', () => {
+  test('the newcomer starts on the lowest rest count and gets no extra rests', () => {
     const afterTenRounds = range(10).reduce(scoreRound, createLiveSocial(5, 1, { rounds: 14 }));
     const social = generateAll(addNewcomer(afterTenRounds).event);
     const newcomerId = findEntryId(social, 'newcomer');

@@ -61,9 +61,11 @@ describe('mix-in', () => {
   });
 
   test('rounds generated singly equal the rounds generated at once from the same seed', () => {
-    const singly = range(5).reduce(scoreRound, createLiveSocial(10, 2));
-    const atOnce = generateAll(createLiveSocial(10, 2));
-    expect(listLineups(singly).map(listSides)).toEqual(listLineups(atOnce).map(listSides));
+    const incrementalSocial = range(5).reduce(scoreRound, createLiveSocial(10, 2));
+    const batchSocial = generateAll(createLiveSocial(10, 2));
+    expect(listLineups(incrementalSocial).map(listSides)).toEqual(
+      listLineups(batchSocial).map(listSides),
+    );
   });
 
   test('4 players use all three pairings before any repeats, and never keep a partner', () => {

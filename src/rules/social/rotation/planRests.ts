@@ -80,6 +80,6 @@ function recordRound(
     if (activity !== 'absent') lowestRestCount = Math.min(lowestRestCount, record.restCount);
   }
   if (lowestRestCount === Infinity) return;
-  // An absent entry joins on the lowest rest count, so that it owes no rests for rounds it missed.
+  // An absent entry joins on the lowest rest count, so missed rounds cause no extra rests.
   for (const record of records) record.restCount = Math.max(record.restCount, lowestRestCount);
 }

@@ -45,6 +45,7 @@ CREATE TABLE entries (
   checked_in INTEGER NOT NULL,
   withdrawn INTEGER NOT NULL,
   withdrawn_after_group INTEGER,
+  withdrawal_match_id TEXT,
   arrive_at TEXT,
   leave_at TEXT,
   PRIMARY KEY (event_id, id)
