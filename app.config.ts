@@ -24,6 +24,7 @@ const config: ExpoConfig = {
   scheme: 'drawsheet',
   version,
   platforms: ['ios', 'android'],
+  orientation: 'portrait',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
   ios: {

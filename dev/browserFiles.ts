@@ -6,7 +6,7 @@ export const browserFiles: Files = {
     const href = URL.createObjectURL(new Blob([json], { type: 'application/json' }));
     Object.assign(document.createElement('a'), { href, download: fileName }).click();
     URL.revokeObjectURL(href);
-    return true;
+    return 'shared';
   },
 
   pickFile() {

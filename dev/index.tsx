@@ -5,12 +5,12 @@ import { registerRootComponent } from 'expo';
 import { Root } from '../src/Root';
 import { browserServices } from './browserServices';
 import { devTools } from './devTools';
-import { Workbench } from './Workbench';
+import { DevToolsLayout } from './DevToolsLayout';
 
 Object.assign(window, { devTools });
 
 registerRootComponent(() => (
-  <Workbench>
+  <DevToolsLayout>
     <Root services={browserServices} />
-  </Workbench>
+  </DevToolsLayout>
 ));

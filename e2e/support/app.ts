@@ -1,4 +1,11 @@
 // Sets up the app's state through the dev entry point's tools.
+import type { devTools } from '../../dev/devTools';
+
+declare global {
+  interface Window {
+    devTools: typeof devTools;
+  }
+}
 
 /** Opens an empty app with its clock set to `time`, an ISO timestamp. */
 export async function openApp(page, time = '2027-01-09T10:00:00Z') {

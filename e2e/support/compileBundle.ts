@@ -4,7 +4,7 @@ import { CHROMIUM_LAUNCH_OPTIONS } from './chromium';
 
 const COLD_BUNDLE_TIMEOUT_MS = 600_000;
 
-/** Opens the app once, so that no test pays for Metro's first compilation. */
+/** Opens the app once, so that Metro's first compilation is outside every test's timeout. */
 export default async function compileBundle(config) {
   const browser = await chromium.launch(CHROMIUM_LAUNCH_OPTIONS);
   const page = await browser.newPage();

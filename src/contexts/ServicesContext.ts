@@ -25,8 +25,8 @@ export interface PickedFile {
 }
 
 export interface Files {
-  /** Hands a JSON file to the share sheet. Resolves to false if the platform reports a dismissal. */
-  shareJsonFile(fileName: string, json: string): Promise<boolean>;
+  /** Hands a JSON file to the share sheet. Android does not report whether it was shared. */
+  shareJsonFile(fileName: string, json: string): Promise<'shared' | 'dismissed' | 'unknown'>;
   /** Opens the system file picker. Resolves to undefined if it is cancelled. */
   pickFile(): Promise<PickedFile | undefined>;
 }

@@ -13,10 +13,10 @@ export const files: Files = {
     // Only iOS reports a dismissal, and only through React Native's Share.
     if (Platform.OS === 'ios') {
       const { action } = await Share.share({ url: file.uri });
-      return action === Share.sharedAction;
+      return action === Share.sharedAction ? 'shared' : 'dismissed';
     }
     await shareAsync(file.uri, { dialogTitle: fileName, mimeType: 'application/json' });
-    return true;
+    return 'unknown';
   },
 
   async pickFile() {

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 
 import { getLoadedEvent } from '../support/memoryDatabase';
-import { flushUpdates, pressElement, renderApp } from '../support/renderApp';
+import { doublePressElement, pressElement, renderApp } from '../support/renderApp';
 import { createLive } from '../support/tournaments';
 
 /** Opens score entry for the only match of a two-player knockout: Amara Okafor v Tom Reid. */
@@ -78,9 +78,7 @@ test('a double tap on Save runs one command', async () => {
   const { club } = await openScoreSheet();
   const runCommand = jest.spyOn(club.events, 'runCommand');
   await tapOptions('Amara Okafor won', '6–4', '6–3');
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-  await flushUpdates();
+  await doublePressElement('button', 'Save');
   expect(runCommand).toHaveBeenCalledTimes(1);
 });
 
@@ -89,4 +87,21 @@ test('closing the sheet asks before discarding a score', async () => {
   await tapOptions('Amara Okafor won', '6–4');
   await pressElement('button', 'Close');
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('a typed score that contradicts the tapped winner is refused', async () => {
+  await openScoreSheet({ matchFormat: 'one_set' });
+  await tapOptions('Tom Reid won');
+  fireEvent.changeText(screen.getByLabelText('Set 1, Amara Okafor'), '6');
+  fireEvent.changeText(screen.getByLabelText('Set 1, Tom Reid'), '2');
+  await pressElement('button', 'Save');
+  expect(
+    screen.getByText(/^You tapped Tom Reid, but this score is a win for Amara/),
+  ).toBeOnTheScreen();
+});
+
+test('a double tap on a match opens one sheet', async () => {
+  await renderApp({ event: createLive(2) });
+  await doublePressElement('button', /^Final · Since/);
+  expect(screen.getAllByText('Enter the score', { includeHiddenElements: true })).toHaveLength(1);
 });

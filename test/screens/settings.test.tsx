@@ -49,9 +49,23 @@ describe('Back up', () => {
     expect(screen.getByText('Sat 9 Jan 2027 at 10:00')).toBeOnTheScreen();
   });
 
+  test.each([
+    ['Cancel', 'None yet'],
+    ['Yes, it is saved', 'Today'],
+  ])(
+    'asks when the platform reports nothing, and "%s" shows "%s"',
+    async (answer, expectedText) => {
+      const { files } = await openSettings();
+      jest.spyOn(files, 'shareJsonFile').mockResolvedValue('unknown');
+      await pressElement('button', 'Back up');
+      await pressElement('button', answer);
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
   test('does not count a dismissed share sheet', async () => {
     const { files } = await openSettings();
-    jest.spyOn(files, 'shareJsonFile').mockResolvedValue(false);
+    jest.spyOn(files, 'shareJsonFile').mockResolvedValue('dismissed');
     await pressElement('button', 'Back up');
     expect(screen.getByText('None yet')).toBeOnTheScreen();
   });

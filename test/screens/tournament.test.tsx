@@ -74,7 +74,7 @@ test('Undo names a withdrawal and reverses it', async () => {
   const event = createLive(4);
   const { club } = await renderApp({ event });
   await pressElement('tab', 'Players');
-  await pressButtons('Amara Okafor', 'Withdraw');
+  await pressButtons('Amara Okafor', 'Withdraw', 'Give the walkover');
   await pressElement('tab', 'Actions');
   expect(screen.getByText('Withdrew Amara Okafor')).toBeOnTheScreen();
   await pressButtons('Undo');

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
 
 import { createSamplePlayers } from '../../dev/sample/players';
-import { flushUpdates, pressElement, renderApp } from '../support/renderApp';
+import { doublePressElement, flushUpdates, pressElement, renderApp } from '../support/renderApp';
 
 async function pressButtons(...names) {
   for (const name of names) await pressElement('button', name);
@@ -88,4 +88,18 @@ test.each([
   }
   await pressButtons('Close event', 'Share summary');
   expect(sharedMessages).toEqual([expect.stringMatching(expectedText)]);
+});
+
+test('changing the sport keeps the tournament format', async () => {
+  await enterPlayers(8, ['Compass']);
+  await pressButtons('Back', 'Back');
+  await pressElement('radio', 'Pickleball');
+  await pressButtons('Next');
+  expect(screen.getByRole('radio', { name: 'Compass' })).toBeChecked();
+});
+
+test('a double tap on Next advances one step', async () => {
+  await enterPlayers(8);
+  await doublePressElement('button', 'Next');
+  expect(screen.getByText('New event · Step 4 of 6')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 // Stand-ins that record their calls for a test to inspect.
+import type { Notifier } from '../../src/contexts/ServicesContext';
 
 export function createShareRecorder() {
   const messages = [];
@@ -18,7 +19,7 @@ export function createFileRecorder() {
     pickedText: undefined,
     async shareJsonFile(fileName, json) {
       recorder.sharedFiles.push({ fileName, json });
-      return true;
+      return 'shared';
     },
     async pickFile() {
       const text = recorder.pickedText;
@@ -35,5 +36,5 @@ export function createNotifierRecorder() {
     calls,
     schedule: async (id, at, text) => void calls.push({ method: 'schedule', id, at, text }),
     cancel: async (id) => void calls.push({ method: 'cancel', id }),
-  };
+  } satisfies Notifier & { calls: unknown[] };
 }

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen, userEvent } from 'expo-router/testing-library';
 
 import { ServicesContext } from '../../src/contexts/ServicesContext';
 import { NativePager } from '../../src/device/NativePager';
@@ -52,8 +52,8 @@ export async function pressElement(role, name) {
 /** Presses twice before anything asynchronous can finish. */
 export async function doublePressElement(role, name) {
   const element = screen.getByRole(role, { name });
-  fireEvent.press(element);
-  fireEvent.press(element);
+  await userEvent.press(element);
+  await userEvent.press(element);
   await flushUpdates();
 }
 

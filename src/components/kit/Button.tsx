@@ -9,9 +9,13 @@ import {
   RADII,
   TEXT_STYLES,
 } from '../../constants/theme';
+import { useCooldown } from '../../hooks/useCooldown';
 import { useExclusivePress, type PressHandler } from '../../hooks/useExclusivePress';
 import { usePalette } from '../../hooks/useTheme';
 import type { IconName } from './Icon';
+
+/** A second press this soon is ignored, because by then the button may stand for the next action. */
+const DOUBLE_TAP_INTERVAL_MS = 350;
 
 const PAPER_MODES = { primary: 'contained', secondary: 'outlined', text: 'text' } as const;
 
@@ -42,6 +46,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const palette = usePalette();
   const [isRunning, setIsRunning] = useState(false);
+  const [isCoolingDown, startCooldown] = useCooldown(DOUBLE_TAP_INTERVAL_MS);
 
   function runWithProgress(): Promise<unknown> {
     setIsRunning(true);
@@ -50,7 +55,13 @@ export function Button({
       .finally(() => setIsRunning(false));
   }
 
-  const handlePress = useExclusivePress(showsProgress ? runWithProgress : onPress);
+  const runAction = useExclusivePress(showsProgress ? runWithProgress : onPress);
+
+  function handlePress(): void {
+    startCooldown();
+    runAction();
+  }
+
   const accentColor = destructive ? palette.danger : palette.primary;
   return (
     <PaperButton
@@ -62,7 +73,7 @@ export function Button({
       buttonColor={variant === 'primary' ? accentColor : undefined}
       textColor={variant === 'primary' ? palette.onPrimary : accentColor}
       maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-      style={[styles.button, fill && styles.fill]}
+      style={[styles.button, fill && styles.fill, isCoolingDown && styles.inert]}
       contentStyle={styles.content}
       labelStyle={styles.label}
     >
@@ -83,6 +94,7 @@ function waitForPaint(): Promise<void> {
 const styles = StyleSheet.create({
   button: { borderRadius: RADII.lg },
   fill: { flexGrow: 1 },
+  inert: { pointerEvents: 'none' },
   content: { minHeight: MIN_TOUCH_SIZE },
   label: { ...TEXT_STYLES.body, fontFamily: FONTS.semibold },
 });

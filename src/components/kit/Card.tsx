@@ -42,6 +42,6 @@ const useStyles = createStylesHook((palette) => ({
   raised: { backgroundColor: palette.card, boxShadow: `0 2px 10px ${palette.shadow}` },
   inset: { backgroundColor: palette.inset },
   content: { borderRadius: RADII.lg, overflow: 'hidden' },
-  padded: { padding: SPACING.md, gap: SPACING.sm },
+  padded: { padding: SPACING.md, gap: 12 },
   edge: { borderLeftWidth: 4 },
 }));

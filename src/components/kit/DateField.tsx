@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-paper-dates';
 
-import { SPACING } from '../../constants/theme';
 import { useCurrentSheet, useOpenSheet } from '../../contexts/SheetContext';
 import { formatDate, toIsoDate, toTimestamp, type IsoDate } from '../../rules';
 import type { FieldProps } from './Field';
@@ -36,24 +34,18 @@ export function DateField({ value, minDate, onChange, ...field }: DateFieldProps
 function CalendarSheet({ label, value, minDate, onChange }: DateFieldProps): ReactElement {
   const { close } = useCurrentSheet();
   return (
-    <Sheet title={label}>
-      <View style={styles.calendar}>
-        <Calendar
-          mode="single"
-          locale={PICKER_LOCALE}
-          startWeekOnMonday
-          date={new Date(toTimestamp(value))}
-          validRange={minDate ? { startDate: new Date(toTimestamp(minDate)) } : undefined}
-          onChange={({ date }) => {
-            if (date) onChange(toIsoDate(date));
-            close();
-          }}
-        />
-      </View>
+    <Sheet title={label} bodyHeight={CALENDAR_HEIGHT}>
+      <Calendar
+        mode="single"
+        locale={PICKER_LOCALE}
+        startWeekOnMonday
+        date={new Date(toTimestamp(value))}
+        validRange={minDate ? { startDate: new Date(toTimestamp(minDate)) } : undefined}
+        onChange={({ date }) => {
+          if (date) onChange(toIsoDate(date));
+          close();
+        }}
+      />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  calendar: { height: CALENDAR_HEIGHT, marginHorizontal: -SPACING.md },
-});

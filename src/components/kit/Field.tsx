@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Column } from './Layout';
 import { Text } from './Text';
 
@@ -20,6 +21,7 @@ export function Field({
   fill,
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
+  useAnnouncement(error);
   const message = error ?? hint;
   return (
     <Column fill={fill}>

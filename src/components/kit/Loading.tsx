@@ -8,7 +8,7 @@ export function Loading(): ReactElement {
   const palette = usePalette();
   return (
     <ActivityIndicator
-      aria-label="Loading"
+      accessibilityLabel="Loading"
       size="large"
       color={palette.primary}
       style={styles.indicator}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RADII, TONES, type Tone } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { usePalette } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
@@ -31,6 +32,7 @@ export function Notice({
   icon,
   children,
 }: NoticeProps): ReactElement {
+  useAnnouncement(tone === 'danger' ? message : undefined);
   const palette = usePalette();
   const { foreground, background } = TONES[tone];
   return (

@@ -44,7 +44,11 @@ export function Screen({
   const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
   return (
     // Android draws edge to edge and does not resize for the keyboard, so both platforms pad.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={onBack ? -insets.bottom : 0}
+      style={styles.screen}
+    >
       <LinearGradient colors={GRADIENTS.header} style={[sideInsets, { paddingTop: insets.top }]}>
         <Row gap="none" style={[styles.titleBar, !onBack && styles.titleBarWithoutBack]}>
           {onBack && (

@@ -1,4 +1,4 @@
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -29,6 +29,8 @@ interface SheetProps {
   hasUnsavedChanges?: boolean;
   /** Takes the full height and leaves scrolling to the body, for a body that is a `ListPage`. */
   fullHeight?: boolean;
+  /** Fixes the body's height and leaves scrolling to the body. */
+  bodyHeight?: number;
   onDismiss?: () => void;
   children: ReactNode;
 }
@@ -39,6 +41,7 @@ export function Sheet({
   footer,
   hasUnsavedChanges,
   fullHeight,
+  bodyHeight,
   onDismiss,
   children,
 }: SheetProps): ReactElement {
@@ -48,6 +51,8 @@ export function Sheet({
   const isOpen = useContext(IsSheetOpenContext);
   const { close, unmount } = useCurrentSheet();
   const requestConfirmation = useConfirmation();
+  // The second tap of a double tap lands on the backdrop while the sheet is still opening.
+  const [isShown, setIsShown] = useState(false);
 
   async function dismissSheet(): Promise<void> {
     if (!isOpen) return;
@@ -73,20 +78,23 @@ export function Sheet({
         <Pressable
           accessible={false}
           tabIndex={-1}
-          onPress={dismissSheet}
+          onPress={isShown ? dismissSheet : undefined}
           style={styles.backdrop}
         />
       }
       onBackButtonPress={dismissSheet}
+      onModalShow={() => setIsShown(true)}
       onModalHide={unmount}
       style={styles.modal}
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + SPACING.md }]}
       >
         <View
           role="dialog"
+          collapsable={false}
           aria-label={title}
           onAccessibilityEscape={dismissSheet}
           style={[
@@ -102,8 +110,8 @@ export function Sheet({
             </Text>
             <IconButton icon="close" label="Close" color="text" onPress={dismissSheet} />
           </Row>
-          {fullHeight ? (
-            <View style={styles.listBody}>{children}</View>
+          {fullHeight || bodyHeight ? (
+            <View style={fullHeight ? styles.listBody : { height: bodyHeight }}>{children}</View>
           ) : (
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
               {children}

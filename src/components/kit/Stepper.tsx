@@ -38,7 +38,7 @@ export function Stepper({
           disabled={value <= min}
           onPress={() => onChange(clamp(value - step, min, max))}
         />
-        <Text weight="bold" centered tabular aria-live="polite" style={styles.value}>
+        <Text weight="bold" centered tabular accessibilityLiveRegion="polite" style={styles.value}>
           {value}
         </Text>
         <IconButton

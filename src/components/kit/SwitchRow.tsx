@@ -25,7 +25,7 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps): Rea
       >
         <RowLabel title={label} description={hint} />
       </Pressable>
-      <Switch aria-label={label} value={value} onValueChange={onChange} />
+      <Switch accessibilityLabel={label} value={value} onValueChange={onChange} />
     </Row>
   );
 }

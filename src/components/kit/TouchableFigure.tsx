@@ -23,6 +23,8 @@ export function TouchableFigure({
   children,
 }: TouchableFigureProps): ReactElement {
   const figureProps = {
+    // A flattened view would lose its label.
+    collapsable: false,
     role: 'img',
     'aria-label': description,
     style: [styles.grow, style],

@@ -48,7 +48,7 @@ export function ScoreSheet({
   onSave,
   onClear,
 }: ScoreSheetProps): ReactElement {
-  const { title, sideNames, format, allowDraw } = details;
+  const { title, sideNames, format } = details;
   const { close } = useCurrentSheet();
   const [initialForm] = useState(() => createScoreForm(format, savedScore));
   const [form, setForm] = useState(initialForm);
@@ -66,13 +66,9 @@ export function ScoreSheet({
   }
 
   async function saveScore(): Promise<void> {
-    const score = toScore(form);
-    const isWinnerMissing = hasSets && form.ending !== 'done' && !winner;
-    const message = isWinnerMissing
-      ? 'Choose who takes the match.'
-      : validateScore(format, score, allowDraw)?.message;
+    const message = getFormError(form, details);
     setError(message);
-    if (!message && (await onSave(score, withdrawLoser))) close();
+    if (!message && (await onSave(toScore(form), withdrawLoser))) close();
   }
 
   async function clearScore(): Promise<void> {
@@ -130,6 +126,16 @@ export function ScoreSheet({
       )}
     </Sheet>
   );
+}
+
+function getFormError(form: ScoreForm, { sideNames, allowDraw }: MatchDetails): string | undefined {
+  const score = toScore(form);
+  const { ending, selectedWinner = score.winner } = form;
+  if (ending === 'walkover' && !selectedWinner) return 'Choose who takes the match.';
+  if (selectedWinner && score.winner && score.winner !== selectedWinner) {
+    return `You tapped ${sideNames[selectedWinner]}, but this score is a win for ${sideNames[score.winner]}. Tap the real winner, and the score will follow.`;
+  }
+  return validateScore(form.format, score, allowDraw)?.message;
 }
 
 function getHint(form: ScoreForm, { sideNames }: MatchDetails): string | undefined {

@@ -18,6 +18,7 @@ export type SetText = Record<keyof SetScore, string>;
 export interface ScoreForm {
   format: MatchFormat;
   ending: Ending;
+  /** The side that was tapped. */
   selectedWinner?: Side;
   /** One element for each set that the format can have, visible or not. */
   sets: SetText[];
@@ -33,7 +34,7 @@ export function createScoreForm(format: MatchFormat, score?: Score): ScoreForm {
   return {
     format,
     ending: isDoubleWalkover ? 'doubleWalkover' : (score?.status ?? 'done'),
-    selectedWinner: score?.winner,
+    selectedWinner: score?.status === 'done' ? undefined : score?.winner,
     sets: range(setCount).map((index) => toSetText(score?.sets[index])),
   };
 }

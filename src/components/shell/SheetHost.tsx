@@ -32,7 +32,7 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
       hideToast();
       lastKey.current += 1;
       const sheet = { key: lastKey.current, element, isOpen: true };
-      setSheets((stack) => [...stack, sheet]);
+      setSheets((stack) => (isDuplicate(element, stack.at(-1)) ? stack : [...stack, sheet]));
     },
     [hideToast],
   );
@@ -59,6 +59,16 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
         ))}
       </ConfirmContext>
     </OpenSheetContext>
+  );
+}
+
+/** Whether `element` repeats the open sheet `top`, as after a double tap. */
+function isDuplicate(element: ReactElement, top: StackedSheet | undefined): boolean {
+  const getTitle = ({ props }: ReactElement): unknown => (props as { title?: string }).title;
+  return (
+    top?.isOpen === true &&
+    top.element.type === element.type &&
+    getTitle(top.element) === getTitle(element)
   );
 }
 

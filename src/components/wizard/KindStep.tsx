@@ -12,7 +12,7 @@ import {
 import { KIND_ICONS } from '../events/eventStyles';
 import { ChoiceField, OptionCards, Page, TextField, toOptions } from '../kit';
 import { getDefaultName } from './draftEvent';
-import { getKindDefaults, type EventDraft } from './eventDraft';
+import { getKindDefaults, selectSport, type EventDraft } from './eventDraft';
 import type { StepError, StepProps, WizardStep } from './wizardFlow';
 
 const KIND_DESCRIPTIONS: Record<EventKind, string> = {
@@ -31,9 +31,12 @@ function getError(draft: EventDraft): StepError | undefined {
 function KindStep({ draft, updateDraft }: StepProps): ReactElement {
   const { getNow } = useServices();
 
-  function selectKind(kind: EventKind, sport: Sport): void {
-    if (kind !== draft.kind || sport !== draft.sport)
-      updateDraft(getKindDefaults(kind, sport, getNow()));
+  function changeKind(kind: EventKind): void {
+    if (kind !== draft.kind) updateDraft(getKindDefaults(kind, draft.sport, getNow()));
+  }
+
+  function changeSport(sport: Sport): void {
+    if (sport !== draft.sport) updateDraft(selectSport(draft, sport));
   }
 
   return (
@@ -46,13 +49,13 @@ function KindStep({ draft, updateDraft }: StepProps): ReactElement {
           description: KIND_DESCRIPTIONS[option.value],
         }))}
         value={draft.kind}
-        onChange={(kind) => selectKind(kind, draft.sport)}
+        onChange={changeKind}
       />
       <ChoiceField
         label="Sport"
         options={toOptions(SPORT_LABELS)}
         value={draft.sport}
-        onChange={(sport) => selectKind(draft.kind, sport)}
+        onChange={changeSport}
       />
       <TextField
         label="Event name"

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 
@@ -120,7 +120,7 @@ function Wizard({ draft, roster, updateDraft }: StepProps): ReactElement {
             </Notice>
           )}
           {summary !== undefined && (
-            <Text variant="small" color="textMuted" centered aria-live="polite">
+            <Text variant="small" color="textMuted" centered accessibilityLiveRegion="polite">
               {summary}
             </Text>
           )}
@@ -140,6 +140,7 @@ function Wizard({ draft, roster, updateDraft }: StepProps): ReactElement {
         </>
       }
     >
+      <Stack.Screen options={{ gestureEnabled: stepIndex === 0 }} />
       <step.Body key={stepIndex} draft={draft} roster={roster} updateDraft={updateDraft} />
     </Screen>
   );

@@ -1,4 +1,4 @@
-// What the wizard has been told so far. It is stored as JSON, so that it survives a restart.
+// The wizard's state. It is stored as JSON, so that it survives a restart.
 import { addHours } from 'date-fns/addHours';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 
@@ -86,13 +86,13 @@ type KindDefaults = Omit<
   | 'courtNames'
 >;
 
-/** The fields that start again when the kind or the sport changes. */
+/** The fields that start again when the kind changes. */
 export function getKindDefaults(kind: EventKind, sport: Sport, now: number): KindDefaults {
   const start = roundToNearestMinutes(now, { nearestTo: 30, roundingMethod: 'ceil' });
   return {
     kind,
     sport,
-    discipline: sport === 'padel' && kind !== 'social' ? 'doubles' : 'singles',
+    discipline: getDefaultDiscipline(kind, sport),
     category: 'open',
     matchFormat: getDefaultMatchFormat(kind, sport),
     avgMatchMin: undefined,
@@ -103,6 +103,21 @@ export function getKindDefaults(kind: EventKind, sport: Sport, now: number): Kin
     social: DEFAULT_SOCIAL_OPTIONS,
     league: DEFAULT_LEAGUE_OPTIONS,
   };
+}
+
+/** The changes for choosing `sport`. Choices that suit any sport are kept. */
+export function selectSport(draft: EventDraft, sport: Sport): DraftChanges {
+  const { kind, category, discipline } = draft;
+  const isChosen = category === 'mixed' || discipline !== getDefaultDiscipline(kind, draft.sport);
+  return {
+    ...selectMatchFormat(draft, getDefaultMatchFormat(kind, sport)),
+    sport,
+    discipline: isChosen ? discipline : getDefaultDiscipline(kind, sport),
+  };
+}
+
+function getDefaultDiscipline(kind: EventKind, sport: Sport): Discipline {
+  return sport === 'padel' && kind !== 'social' ? 'doubles' : 'singles';
 }
 
 function getDefaultMatchFormat(kind: EventKind, sport: Sport): MatchFormat {

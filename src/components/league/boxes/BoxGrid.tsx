@@ -14,7 +14,7 @@ const HEADER_HEIGHT = 32;
 const ROW_HEIGHT = 56;
 const MIN_NAME_WIDTH = 70;
 
-/** The wall grid. Each row holds an entry's scores, and the names stay put while the cells scroll. */
+/** The wall grid. Each row holds an entry's scores, and the name column is fixed while the cells scroll. */
 export function BoxGrid({ league, period, table }: PeriodView & { table: BoxTable }): ReactElement {
   const styles = useStyles();
   const openFixture = useOpenFixture({ league, period });

@@ -115,14 +115,14 @@ function ReturnSheet({ league, entryId }: MemberProps): ReactElement {
   const boxes = listPeriodBoxes(league);
   const [boxId, setBoxId] = useState(getArrivalBox(boxes, league.absences[entryId]).id);
 
-  async function bringBack(): Promise<void> {
+  async function reinstateMember(): Promise<void> {
     if (await runCommand(returnMidPeriod, { entryId, boxId })) close();
   }
 
   return (
     <Sheet
       title={getEntryName(league, entryId)}
-      footer={<Button label="Continue" onPress={bringBack} />}
+      footer={<Button label="Continue" onPress={reinstateMember} />}
     >
       <BoxChoiceField label="Bring back in" boxes={boxes} boxId={boxId} onChange={setBoxId} />
     </Sheet>

@@ -42,7 +42,7 @@ export const ReviewRow = memo(function ReviewRow({
   const styles = useStyles();
   const openSheet = useOpenSheet();
   return (
-    <View testID="review-row" style={[styles.row, isDragged && styles.dragged]}>
+    <View testID="review-row" collapsable={false} style={[styles.row, isDragged && styles.dragged]}>
       <Touchable
         accessibilityHint="Choose another box, or take them out of the next period"
         onPress={() =>

@@ -96,7 +96,7 @@ export function PreviewSheet({
           {isSubmitted && missingChoices ? (
             <Notice tone="danger" message={missingChoices} />
           ) : (
-            <Text variant="small" color="textMuted" centered aria-live="polite">
+            <Text variant="small" color="textMuted" centered accessibilityLiveRegion="polite">
               {describeRows(rows)}
             </Text>
           )}

@@ -7,7 +7,7 @@ import { formatDateTime } from '../src/rules';
 import { getNow, setClock } from './clock';
 import { devTools } from './devTools';
 
-const MIN_WORKBENCH_WIDTH = 1100;
+const MIN_WIDE_WINDOW_WIDTH = 1100;
 
 const CLOCK_STEPS = [
   { label: '30 minutes', hours: 0.5 },
@@ -16,10 +16,10 @@ const CLOCK_STEPS = [
 ];
 
 /** In a wide window, shows the app at phone size with the tools beside it. Otherwise, only the app. */
-export function Workbench({ children }: { children: ReactNode }): ReactElement {
-  const isWide = useWindowDimensions().width >= MIN_WORKBENCH_WIDTH;
+export function DevToolsLayout({ children }: { children: ReactNode }): ReactElement {
+  const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
   return (
-    <View style={[styles.fill, isWide && styles.desk]}>
+    <View style={[styles.fill, isWide && styles.wideLayout]}>
       <View style={isWide ? styles.phone : styles.fill}>{children}</View>
       {isWide && <ToolPanel />}
     </View>
@@ -66,7 +66,7 @@ async function advanceClock(hours: number): Promise<string> {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  desk: {
+  wideLayout: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
