@@ -154,3 +154,23 @@ test('check 12: sharing a finished tournament lists the winners', async ({ page 
   expect(text).toContain('Winner: Amara Okafor');
   expect(text).toContain(`Consolation winner: ${getSideNames(tournament, 'cons-R2-1')[0]}`);
 });
+
+test('following the bottom seed scrolls a draw of 128 to its match', async ({ page }) => {
+  await seedEvent(page, createLive(128));
+  await openTab(page, 'Draw');
+  await pressButton(page, 'Follow a player through the draw');
+  await page.getByRole('searchbox').fill('tom reid');
+  await pressButton(page, 'Tom Reid');
+
+  await expect(page.getByTestId('main-R1-64')).toBeInViewport();
+});
+
+test('the wizard resumes at the same step after a restart', async ({ page }) => {
+  await seedPlayers(page, createSamplePlayers(6));
+  for (const label of ['Create event', 'Next', 'Next', 'Select all'])
+    await pressButton(page, label);
+  await expect(page.getByText('6 players entered')).toBeVisible();
+  await page.reload();
+
+  await expect(page.getByText('6 players entered')).toBeVisible();
+});

@@ -1,6 +1,6 @@
 // Plays random tournament days through the real store, checking the invariants after each step.
 import { intersection, range, uniq } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { pickRandom } from '../../dev/sample/simulation';
 import {

@@ -1,8 +1,6 @@
 // The wizard's state. It is stored as JSON, so that it survives a restart.
-import { addHours } from 'date-fns/addHours';
-import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 
-import { formatTime, getMatchMinutes, MATCH_FORMATS, toIsoDate } from '../../rules';
+import { getMatchMinutes, MATCH_FORMATS } from '../../rules';
 import type {
   Category,
   ClockTime,
@@ -14,11 +12,10 @@ import type {
   MatchFormat,
   Sport,
 } from '../../rules';
+import { getDefaultTimes } from './defaultTimes';
 import { DEFAULT_LEAGUE_OPTIONS, type LeagueOptions } from './league/leagueOptions';
 import { DEFAULT_SOCIAL_OPTIONS, type SocialOptions } from './social/socialOptions';
 import { DEFAULT_TOURNAMENT_OPTIONS, type TournamentOptions } from './tournament/tournamentOptions';
-
-const DEFAULT_HOURS: Record<EventKind, number> = { tournament: 8, social: 2, league: 8 };
 
 export interface EventDraft {
   /** Becomes the event's id, which makes Create idempotent. */
@@ -88,7 +85,6 @@ type KindDefaults = Omit<
 
 /** The fields that start again when the kind changes. */
 export function getKindDefaults(kind: EventKind, sport: Sport, now: number): KindDefaults {
-  const start = roundToNearestMinutes(now, { nearestTo: 30, roundingMethod: 'ceil' });
   return {
     kind,
     sport,
@@ -96,9 +92,7 @@ export function getKindDefaults(kind: EventKind, sport: Sport, now: number): Kin
     category: 'open',
     matchFormat: getDefaultMatchFormat(kind, sport),
     avgMatchMin: undefined,
-    date: toIsoDate(start),
-    startTime: formatTime(start),
-    finishTime: formatTime(addHours(start, DEFAULT_HOURS[kind])),
+    ...getDefaultTimes(kind, now),
     tournament: DEFAULT_TOURNAMENT_OPTIONS,
     social: DEFAULT_SOCIAL_OPTIONS,
     league: DEFAULT_LEAGUE_OPTIONS,

@@ -1,4 +1,4 @@
-import type { MatchFormat, PointsScheme, Result, Side } from '../model';
+import type { MatchFormat, PointsScheme, Result } from '../model';
 import { tallyScore } from '../scoring';
 
 export const DEFAULT_POINTS: PointsScheme = {

@@ -1,5 +1,5 @@
 import { chunk, range } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createSamplePlayers } from '../../../dev/sample/players';
 import {
