@@ -1,26 +1,46 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
 import { PALETTES } from '../src/constants/theme';
 import { formatDateTime } from '../src/rules';
 import { getNow, setClock } from './clock';
-import { devTools } from './devTools';
+import type { devTools } from './devTools';
 
-const MIN_WIDE_WINDOW_WIDTH = 1100;
+export const MIN_WIDE_WINDOW_WIDTH = 1100;
 
-const CLOCK_STEPS = [
-  { label: '30 minutes', hours: 0.5 },
-  { label: '1 day', hours: 24 },
-  { label: '4 weeks', hours: 24 * 28 },
+interface Tool {
+  title: string;
+  /** Resolves to the status to show. */
+  runTool: (appTools: typeof devTools) => Promise<string>;
+}
+
+const TOOLS: Tool[] = [
+  {
+    title: 'Load the sample club',
+    runTool: (appTools) => appTools.loadSampleClub().then(() => 'The sample club is loaded.'),
+  },
+  { title: 'Move the clock on 30 minutes', runTool: () => advanceClock(0.5) },
+  { title: 'Move the clock on 1 day', runTool: () => advanceClock(24) },
+  { title: 'Move the clock on 4 weeks', runTool: () => advanceClock(24 * 28) },
+  {
+    title: 'Fail the next write',
+    runTool: (appTools) => appTools.failNextWrite().then(() => 'The next write will fail.'),
+  },
+  {
+    title: 'Reset the app and the clock',
+    runTool: (appTools) => appTools.resetApp().then(() => 'The app is empty again.'),
+  },
 ];
 
-/** In a wide window, shows the app at phone size with the tools beside it. Otherwise, only the app. */
-export function DevToolsLayout({ children }: { children: ReactNode }): ReactElement {
+/** The app in a phone-sized frame, which gives it a phone's window dimensions, beside the tools. */
+export function DevToolsLayout(): ReactElement {
   const isWide = useWindowDimensions().width >= MIN_WIDE_WINDOW_WIDTH;
   return (
     <View style={[styles.fill, isWide && styles.wideLayout]}>
-      <View style={isWide ? styles.phone : styles.fill}>{children}</View>
+      <View style={isWide ? styles.phone : styles.fill}>
+        <iframe title="Drawsheet" src={location.href} style={{ flex: 1, border: 0 }} />
+      </View>
       {isWide && <ToolPanel />}
     </View>
   );
@@ -28,35 +48,25 @@ export function DevToolsLayout({ children }: { children: ReactNode }): ReactElem
 
 function ToolPanel(): ReactElement {
   const [status, setStatus] = useState('');
-  const tools = [
-    {
-      title: 'Load the sample club',
-      run: () => devTools.loadSampleClub().then(() => 'The sample club is loaded.'),
-    },
-    ...CLOCK_STEPS.map(({ label, hours }) => ({
-      title: `Move the clock on ${label}`,
-      run: () => advanceClock(hours),
-    })),
-    {
-      title: 'Fail the next write',
-      run: () => devTools.failNextWrite().then(() => 'The next write will fail.'),
-    },
-    { title: 'Reset the app and the clock', run: () => devTools.resetApp().then(() => '') },
-  ];
   return (
     <View style={styles.panel}>
       <Text style={styles.heading}>Development tools</Text>
-      {tools.map(({ title, run }) => (
+      {TOOLS.map(({ title, runTool }) => (
         <Button
           key={title}
           title={title}
           color={PALETTES.light.primary}
-          onPress={() => void run().then(setStatus)}
+          onPress={() => void runTool(getFrameTools()).catch(String).then(setStatus)}
         />
       ))}
       <Text style={styles.status}>{status}</Text>
     </View>
   );
+}
+
+/** The database is open in the frame, so the tools must run there. */
+function getFrameTools(): typeof devTools {
+  return (window.frames[0] as Window & { devTools: typeof devTools }).devTools;
 }
 
 async function advanceClock(hours: number): Promise<string> {
