@@ -3,7 +3,7 @@ import { omit } from 'es-toolkit';
 import { CORRECTION_WINDOW_HOURS } from '../events';
 import { createRefusal } from '../model';
 import type { Command, League, Match, Period, Refusal, Score } from '../model';
-import { formatPairing } from '../schedule';
+import { formatPairing, putRecords } from '../schedule';
 import { createClearWarning, describeResult, validateScore } from '../scoring';
 import { getFixtureId, getFixtureSideNames, type BoxPairing } from './boxTable';
 import { isPeriodLocked } from './periods';
@@ -54,7 +54,7 @@ export const recordBoxResult: Command<League, BoxPairing & { score: Score }> = (
   const description = describeResult(matchFormat, score, getFixtureSideNames(league, pairing));
   return {
     ok: true,
-    event: { ...league, matches: { ...league.matches, [id]: match } },
+    event: putRecords(league, [match]),
     action: { type: 'record_result', description: `Recorded that ${description}` },
     notice: `Saved: ${description}`,
   };

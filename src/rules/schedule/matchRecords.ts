@@ -1,5 +1,6 @@
 import { indexById } from '../common';
-import { hasScore, type DayEvent, type Match, type Timestamp } from '../model';
+import { isSameResult } from '../events';
+import { hasEnteredScore, hasScore, type DayEvent, type Match, type Timestamp } from '../model';
 import type { Fixture } from './fixture';
 
 /** The record of a match that has no result, court or time. */
@@ -10,12 +11,16 @@ export function createPendingRecord(
   return { id, round, entryAIds, entryBIds, status: 'pending', sets: [], updatedAt: now };
 }
 
+/** Stores `records`. One that repeats a stored result is skipped, so it logs no action. */
 export function putRecords<State extends Pick<DayEvent, 'matches'>>(
   event: State,
   records: Match[],
 ): State {
-  if (records.length === 0) return event;
-  return { ...event, matches: { ...event.matches, ...indexById(records) } };
+  const changedRecords = records.filter(
+    (record) => !(hasEnteredScore(record) && isSameResult(event.matches[record.id], record)),
+  );
+  if (changedRecords.length === 0) return event;
+  return { ...event, matches: { ...event.matches, ...indexById(changedRecords) } };
 }
 
 /** Clears the court and time of each unscored match that satisfies `predicate`. */
