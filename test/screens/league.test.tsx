@@ -4,12 +4,8 @@ import { createSamplePlayers } from '../../dev/sample/players';
 import { closeLeague, recordBoxResult } from '../../src/rules';
 import { createLetteredLeague, formatBoxes, recordBoxWins } from '../support/leagues';
 import { getLoadedEvent } from '../support/memoryDatabase';
-import { pressElement, renderApp } from '../support/renderApp';
+import { pressButtons, pressElement, renderApp } from '../support/renderApp';
 import { runCommand } from '../support/tournaments';
-
-async function pressButtons(...names) {
-  for (const name of names) await pressElement('button', name);
-}
 
 test('the wizard offers only the move counts that work', async () => {
   await renderApp({ players: createSamplePlayers(15), url: '/events/new' });

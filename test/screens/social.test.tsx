@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from 'expo-router/testing-library';
 
 import { createSamplePlayers } from '../../dev/sample/players';
 import { closeEvent, getEntryName } from '../../src/rules';
-import { flushUpdates, pressElement, renderApp } from '../support/renderApp';
+import { flushUpdates, pressButtons, pressElement, renderApp } from '../support/renderApp';
 import {
   createLiveSocial,
   createPlayersByGender,
@@ -11,10 +11,6 @@ import {
   scoreMatch,
 } from '../support/socials';
 import { runCommand } from '../support/tournaments';
-
-async function pressButtons(...names) {
-  for (const name of names) await pressElement('button', name);
-}
 
 /** Takes the wizard as far as the Players step, with everyone selected. */
 async function selectPlayers(formatLabel, players) {

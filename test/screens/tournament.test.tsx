@@ -4,13 +4,9 @@ import PagerView from 'react-native-pager-view';
 
 import { shareText } from '../../src/device/shareText';
 import { getLoadedEvent } from '../support/memoryDatabase';
-import { flushUpdates, pressElement, renderApp } from '../support/renderApp';
+import { flushUpdates, pressButtons, pressElement, renderApp } from '../support/renderApp';
 import { getTimeOfDay } from '../support/time';
 import { createDraft, createFinished, createLive } from '../support/tournaments';
-
-async function pressButtons(...names) {
-  for (const name of names) await pressElement('button', name);
-}
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -2,11 +2,13 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { BackHandler } from 'react-native';
 
 import { createSamplePlayers } from '../../dev/sample/players';
-import { doublePressElement, flushUpdates, pressElement, renderApp } from '../support/renderApp';
-
-async function pressButtons(...names) {
-  for (const name of names) await pressElement('button', name);
-}
+import {
+  doublePressElement,
+  flushUpdates,
+  pressButtons,
+  pressElement,
+  renderApp,
+} from '../support/renderApp';
 
 /** Opens the wizard, taps `formatOptions` at step 2, and selects all the players at step 3. */
 async function enterPlayers(playerCount, formatOptions = []) {

@@ -61,3 +61,7 @@ export async function typeText(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await flushUpdates();
 }
+
+export async function pressButtons(...names) {
+  for (const name of names) await pressElement('button', name);
+}
